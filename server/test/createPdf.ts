@@ -1,0 +1,47 @@
+import { createRequire } from 'node:module';
+import { buffer } from 'node:stream/consumers';
+
+import PDFDocument from 'pdfkit';
+
+export const ARABIC_FONT_PATH = createRequire(import.meta.url).resolve(
+  '@expo-google-fonts/noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf',
+);
+
+/** A page's Latin text, or a function that draws the page. */
+export type TestPage = string | ((document: PDFKit.PDFDocument) => unknown);
+
+export interface TestPdfOptions {
+  pages?: TestPage[];
+  /** Width and height in points. */
+  pageSize?: [number, number];
+  hasOutline?: boolean;
+  /** The password required to open the PDF. */
+  password?: string;
+  isCopyRestricted?: boolean;
+}
+
+/** Generates a small PDF. Equal options give equal bytes, so tests can rely on content hashes. */
+export function createPdf({
+  pages = ['In the beginning was the Word'],
+  pageSize = [420, 595],
+  hasOutline = false,
+  password,
+  isCopyRestricted = false,
+}: TestPdfOptions = {}): Promise<Buffer> {
+  const document = new PDFDocument({
+    autoFirstPage: false,
+    info: { CreationDate: new Date(0) },
+    userPassword: password,
+    ...(isCopyRestricted && { ownerPassword: 'owner', permissions: { copying: false } }),
+  });
+
+  pages.forEach((page, index) => {
+    document.addPage({ size: pageSize, margin: 36 }).font('Helvetica').fontSize(16);
+    if (hasOutline) document.outline.addItem(`Chapter ${index + 1}`);
+    if (typeof page === 'string') document.text(page);
+    else page(document);
+  });
+
+  document.end();
+  return buffer(document);
+}
