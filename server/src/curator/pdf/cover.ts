@@ -1,7 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
-import { withPage, type PdfDocument } from './document.ts';
-import { loadBitmap, renderPage, type Size } from './renderPage.ts';
+import { withPage, type PdfDocument } from './document';
+import { loadBitmap, renderPage, type Size } from './renderPage';
 
 /** Three device pixels per point for the largest cover that the app shows. */
 const COVER_BOUNDS: Size = { width: 600, height: 900 };

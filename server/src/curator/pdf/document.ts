@@ -1,6 +1,6 @@
-import { openFileAccess } from './fileAccess.ts';
-import { PdfError } from './PdfError.ts';
-import { pdfium, readString } from './pdfium.ts';
+import { openFileAccess } from './fileAccess';
+import { PdfError } from './PdfError';
+import { pdfium, readString } from './pdfium';
 
 export const MAX_PAGE_COUNT = 10_000;
 

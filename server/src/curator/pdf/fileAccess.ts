@@ -1,6 +1,6 @@
 import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 
-import { runtime } from './pdfium.ts';
+import { runtime } from './pdfium';
 
 export interface FileAccess {
   /** Address of the FPDF_FILEACCESS struct. */

@@ -1,11 +1,11 @@
-import type { BookLanguage } from '../../catalog/bookLanguage.ts';
-import { createCover, type Cover } from './cover.ts';
-import { withDocument, withPage, type PdfPage } from './document.ts';
-import { pdfium } from './pdfium.ts';
-import type { Bitmap } from './renderPage.ts';
-import { createThumbnailSheet, renderThumbnail, TILES_PER_SHEET } from './thumbnails.ts';
+import type { BookLanguage } from '../../catalog/bookLanguage';
+import { createCover, type Cover } from './cover';
+import { withDocument, withPage, type PdfPage } from './document';
+import { pdfium } from './pdfium';
+import type { Bitmap } from './renderPage';
+import { createThumbnailSheet, renderThumbnail, TILES_PER_SHEET } from './thumbnails';
 
-export { PdfError, type PdfErrorCode } from './PdfError.ts';
+export { PdfError, type PdfErrorCode } from './PdfError';
 
 /** Increment when the same PDF would give different output, so that the next publish processes every book again. */
 export const EXTRACTOR_VERSION = 1;

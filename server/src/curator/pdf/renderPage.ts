@@ -1,7 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
-import type { PdfPage } from './document.ts';
-import { pdfium, runtime } from './pdfium.ts';
+import type { PdfPage } from './document';
+import { pdfium, runtime } from './pdfium';
 
 const CHANNEL_COUNT = 4;
 const OPAQUE_WHITE = 0xffffffff;

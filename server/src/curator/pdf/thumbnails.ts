@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
-import type { PdfPage } from './document.ts';
-import { renderPage, type Bitmap, type Size } from './renderPage.ts';
+import type { PdfPage } from './document';
+import { renderPage, type Bitmap, type Size } from './renderPage';
 
 // The app crops tiles by these numbers, so they are part of the API.
 const TILE_SIZE: Size = { width: 120, height: 160 };
