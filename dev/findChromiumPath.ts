@@ -1,0 +1,15 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns CHROMIUM_PATH, or else the first Chromium executable on PATH. */
+export function findChromiumPath(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+  );
+  const chromiumPath = CHROMIUM_PATH || candidates.find((candidate) => existsSync(candidate));
+  if (!chromiumPath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  return chromiumPath;
+}
