@@ -1,0 +1,11 @@
+import type { HonoRequest } from 'hono';
+
+/** Evaluates If-None-Match with the weak comparison of RFC 9110, section 13.1.2. */
+export function isNotModified(request: HonoRequest, entityTag: string): boolean {
+  const candidateTags = request.header('If-None-Match')?.split(',').map(getOpaqueTag) ?? [];
+  return candidateTags.includes('*') || candidateTags.includes(getOpaqueTag(entityTag));
+}
+
+function getOpaqueTag(entityTag: string): string {
+  return entityTag.trim().replace(/^W\//, '');
+}
