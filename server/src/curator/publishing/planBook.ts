@@ -1,0 +1,71 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { BookRecord } from '../../catalog/catalogTables';
+import { hashContent } from '../../files/contentHash';
+import type { FileStorage } from '../../files/FileStorage';
+import { EXTRACTOR_VERSION, type ProcessPdfOptions } from '../pdf/processPdf';
+import { isContentStored, type StoredContent } from '../storedContent';
+import type { BookMatch } from './BookMatcher';
+import type { SourceBook } from './loadSourceBooks';
+
+export type OcrMode = ProcessPdfOptions['ocrMode'];
+
+/** The columns of a book that are known without processing its PDF. */
+export type BookMetadata = Omit<BookRecord, keyof StoredContent>;
+
+export interface BookPlan {
+  action: 'added' | 'updated' | 'unchanged';
+  source: SourceBook;
+  existingBook?: BookRecord;
+  metadata: BookMetadata;
+  changedFields: (keyof BookMetadata)[];
+  /** Absent if the PDF has to be processed. */
+  reusableContent?: StoredContent;
+}
+
+interface PlanOptions {
+  storage: FileStorage;
+  ocrMode: OcrMode;
+  /** The `addedAt` of a new book whose row has none. */
+  startedAt: Date;
+}
+
+/** Compares a row with the book that it matches. */
+export function planBook(match: BookMatch, options: PlanOptions): BookPlan {
+  const { source, existingBook } = match;
+  const metadata = createMetadata(match, options);
+  if (!existingBook) return { action: 'added', source, metadata, changedFields: [] };
+
+  const fields = Object.keys(metadata) as (keyof BookMetadata)[];
+  const changedFields = fields.filter((field) => !isDeepStrictEqual(metadata[field], existingBook[field]));
+  const canReuseContent = !changedFields.includes('processingKey') && isContentStored(options.storage, existingBook);
+  return {
+    action: canReuseContent && changedFields.length === 0 ? 'unchanged' : 'updated',
+    source,
+    existingBook,
+    metadata,
+    changedFields,
+    reusableContent: canReuseContent ? existingBook : undefined,
+  };
+}
+
+function createMetadata({ id, source, existingBook }: BookMatch, { ocrMode, startedAt }: PlanOptions): BookMetadata {
+  const previousVersion = existingBook?.version ?? 0;
+  return {
+    id,
+    isPublished: true,
+    version: existingBook?.pdfHash === source.pdfFile.hash ? previousVersion : previousVersion + 1,
+    addedAt: source.addedAt ?? existingBook?.addedAt ?? startedAt,
+    sourcePath: source.file,
+    title: source.title,
+    author: source.author,
+    language: source.language,
+    category: source.category,
+    pageDirectionOverride: source.pageDirection ?? null,
+    processingKey: getProcessingKey(source, ocrMode),
+  };
+}
+
+function getProcessingKey({ pdfFile, coverFile, language, allowTextExtraction }: SourceBook, ocrMode: OcrMode): string {
+  const inputs = [EXTRACTOR_VERSION, pdfFile.hash, coverFile?.hash, language, allowTextExtraction, ocrMode];
+  return hashContent(JSON.stringify(inputs));
+}
