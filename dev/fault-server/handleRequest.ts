@@ -9,7 +9,7 @@ import { createErrorReply, createReply, getReply, type Reply } from './replies';
 
 const COMMON_HEADERS = {
   'Access-Control-Allow-Origin': '*',
-  'Access-Control-Allow-Headers': '*',
+  'Access-Control-Allow-Headers': 'If-None-Match,If-Range,Range',
   'Access-Control-Expose-Headers': 'Content-Range,ETag',
   // A browser's cache would hide requests from the log and keep faulty bodies.
   'Cache-Control': 'no-store',
@@ -82,9 +82,9 @@ function getReplyUnderFault(
 ): Reply {
   switch (fault?.type) {
     case 'unavailable':
-      return createErrorReply(503, 'service_unavailable', 'Injected fault: unavailable');
+      return createErrorReply(503, 'database-unavailable', 'Injected fault: unavailable');
     case 'notFound':
-      return createErrorReply(404, 'not_found', 'Injected fault: notFound');
+      return createErrorReply(404, 'not-found', 'Injected fault: notFound');
     case 'htmlPage':
       return createReply(200, 'text/html', CAPTIVE_PORTAL_PAGE);
     case 'ignoredRange':

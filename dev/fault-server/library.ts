@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { components } from '@/lib/api/schema.generated';
+
 import { computeSha256, type Content, createContent, createSyntheticPdf } from './content';
 
 const PAGES_PER_THUMBNAIL_SHEET = 50;
@@ -8,32 +10,7 @@ const DEFAULT_FILE_SIZE = 1000;
 const COVER = createContent(readFileSync(path.join(__dirname, 'fixtures/cover.webp')));
 const THUMBNAIL_SHEET = createContent(readFileSync(path.join(__dirname, 'fixtures/thumbnail-sheet.webp')));
 
-interface RequiredFields {
-  id: string;
-  title: string;
-  author: string;
-  language: string;
-  category: string;
-  pageCount: number;
-  fileSize: number;
-  pdfPath: string;
-  textPath: string;
-  coverPath: string;
-  hasOutline: boolean;
-  addedAt: string;
-  version: number;
-}
-
-interface OptionalFields {
-  sha256: string;
-  pageDirection: 'ltr' | 'rtl';
-  thumbnailPath: string;
-  coverColor: string;
-  textFileSize: number;
-  isSearchable: boolean;
-}
-
-export type ManifestEntry = RequiredFields & Partial<OptionalFields>;
+export type ManifestEntry = components['schemas']['Book'];
 
 /** Manifest fields given here replace the derived ones, unchecked. */
 export interface BookInput extends Partial<ManifestEntry> {
@@ -66,12 +43,12 @@ export class Library {
     const pdfFile = this.storeFile('book.pdf', 'application/pdf', pdf);
     const previous = this.latestEntries.get(id);
 
-    const requiredFields: RequiredFields = {
+    const requiredFields: ManifestEntry = {
       id,
       title: `Book ${id}`,
       author: 'Pijom Sample Press',
       language,
-      category: 'spirituality',
+      category: 'Spiritual Life',
       pageCount,
       fileSize: pdf.size,
       pdfPath: pdfFile.urlPath,
@@ -81,7 +58,7 @@ export class Library {
       addedAt: previous?.addedAt ?? '2026-11-01T09:00:00.000Z',
       version: getNextVersion(previous, pdfFile.urlPath),
     };
-    const optionalFields: OptionalFields = {
+    const optionalFields: Partial<ManifestEntry> = {
       sha256: pdfFile.sha256,
       pageDirection: language === 'ar' ? 'rtl' : 'ltr',
       thumbnailPath: this.storeThumbnailSheets(pdfFile.sha256, pageCount),

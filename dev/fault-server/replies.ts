@@ -29,7 +29,7 @@ export function createErrorReply(status: number, code: string, message: string):
 export function getReply(library: Library, urlPath: string, requestHeaders: IncomingHttpHeaders): Reply {
   const isCatalog = urlPath === '/v1/catalog';
   const file = isCatalog ? createCatalogFile(library) : library.files.get(urlPath);
-  if (!file) return createErrorReply(404, 'not_found', `No resource at path ${urlPath}`);
+  if (!file) return createErrorReply(404, 'not-found', `No resource at path ${urlPath}`);
 
   const etag = `"${file.sha256}"`;
   if (requestHeaders['if-none-match']?.includes(etag)) {
@@ -49,19 +49,18 @@ function createFileReply({ content, contentType }: StoredFile, rangeHeader = '')
   const range = parseRange(rangeHeader, content.size);
   if (!range) return createReply(200, contentType, content);
   if (range.start >= range.end) {
-    const reply = createErrorReply(416, 'range_not_satisfiable', `Range "${rangeHeader}" is outside the file`);
+    const reply = createErrorReply(416, 'range-not-satisfiable', `Range "${rangeHeader}" is outside the file`);
     return addHeaders(reply, { 'Content-Range': `bytes */${content.size}` });
   }
   const reply = { ...createReply(206, contentType, content), range };
   return addHeaders(reply, { 'Content-Range': `bytes ${range.start}-${range.end - 1}/${content.size}` });
 }
 
-/** Parses `bytes=first-last`, `bytes=first-` or `bytes=-suffixLength`. */
+/** Parses `bytes=first-last` or `bytes=first-`. Other forms are ignored, as HTTP allows. */
 function parseRange(rangeHeader: string, fileSize: number): ByteRange | undefined {
-  const [, first, last] = /^bytes=(\d*)-(\d*)$/.exec(rangeHeader) ?? [];
-  if (first) return { start: Number(first), end: last ? Math.min(Number(last) + 1, fileSize) : fileSize };
-  if (last) return { start: Math.max(0, fileSize - Number(last)), end: fileSize };
-  return undefined;
+  const [, first, last] = /^bytes=(\d+)-(\d*)$/.exec(rangeHeader) ?? [];
+  if (!first) return undefined;
+  return { start: Number(first), end: last ? Math.min(Number(last) + 1, fileSize) : fileSize };
 }
 
 function addHeaders(reply: Reply, headers: Reply['headers']): Reply {

@@ -6,7 +6,7 @@ const SAMPLE_BOOKS = [
     id: 'hours-of-prayer',
     title: 'The Hours of Prayer',
     language: 'en',
-    category: 'prayers',
+    category: 'Agpeya and Prayers',
     addedAt: '2026-11-02T09:00:00.000Z',
     pageTexts: [
       'The Hours of Prayer',
@@ -19,7 +19,7 @@ const SAMPLE_BOOKS = [
     title: 'Die Klöster der Wüste',
     author: 'Edition Nitria',
     language: 'de',
-    category: 'monasticism',
+    category: 'Monasticism',
     pageTexts: ['Die Klöster der Wüste', 'Im Wadi an-Natrun sind bis heute vier alte Klöster bewohnt.'],
     omitOptionalFields: true,
   },
