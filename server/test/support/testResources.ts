@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { onTestFinished, vi } from 'vitest';
+import { catalogSchema } from '../../src/catalog/catalogSchemas';
 import { loadConfig } from '../../src/config';
 import { closeDatabase, connectDatabase } from '../../src/database/connection';
 import { FileStorage } from '../../src/files/FileStorage';
@@ -41,5 +42,6 @@ export async function startTestServer(environment: NodeJS.ProcessEnv) {
 
   const origin = `http://127.0.0.1:${server.port}`;
   const sendRequest = (urlPath: string, options?: RequestInit) => fetch(origin + urlPath, options);
-  return { origin, logLines, sendRequest };
+  const fetchCatalog = async () => catalogSchema.parse(await (await sendRequest('/v1/catalog')).json());
+  return { origin, logLines, sendRequest, fetchCatalog };
 }

@@ -7,6 +7,7 @@ const MIN_HEADING_COUNT = 3;
 
 /** What a UTF-8 decoder substitutes for bytes of another encoding. */
 const REPLACEMENT_CHARACTER = '\uFFFD';
+const ENCODING_MESSAGE = `The text is not UTF-8. ${SAVE_AS_REMEDY}`;
 
 export interface SpreadsheetRow {
   rowNumber: number;
@@ -36,10 +37,12 @@ function isHeader(texts: string[]): boolean {
 }
 
 function selectBookTable(tables: Table[]): Table {
+  // The byte order mark of UTF-16 is invalid as UTF-8.
+  if (tables[0]?.rows[0]?.[0]?.startsWith(REPLACEMENT_CHARACTER)) {
+    throw new Error(`Row 1, first column: ${ENCODING_MESSAGE}`);
+  }
   const [table, secondTable] = tables.filter(({ rows }) => rows.some(isHeader));
   if (!table) {
-    const isMisencoded = tables[0]?.rows[0]?.[0]?.includes(REPLACEMENT_CHARACTER);
-    if (isMisencoded) throw new Error(`Row 1, first column: The text is not UTF-8. ${SAVE_AS_REMEDY}`);
     throw new Error(`The spreadsheet has no header. Add a row with the headings ${REQUIRED_COLUMNS.join(', ')}.`);
   }
   if (secondTable) {
@@ -71,7 +74,7 @@ function createRow(texts: string[], columns: (Column | undefined)[], rowNumber: 
 function checkEncoding({ rowNumber, cells }: SpreadsheetRow): void {
   for (const [column, text] of Object.entries(cells)) {
     if (text.includes(REPLACEMENT_CHARACTER)) {
-      throw new Error(`Row ${rowNumber}, column "${column}": The text is not UTF-8. ${SAVE_AS_REMEDY}`);
+      throw new Error(`Row ${rowNumber}, column "${column}": ${ENCODING_MESSAGE}`);
     }
   }
 }
