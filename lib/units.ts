@@ -1,0 +1,9 @@
+/** Decimal units, as the storage settings of iOS and Android show them. */
+export const BYTES_PER_KILOBYTE = 1000;
+export const BYTES_PER_MEGABYTE = 1000 * BYTES_PER_KILOBYTE;
+export const BYTES_PER_GIGABYTE = 1000 * BYTES_PER_MEGABYTE;
+
+export const MILLISECONDS_PER_SECOND = 1000;
+export const MILLISECONDS_PER_MINUTE = 60 * MILLISECONDS_PER_SECOND;
+export const MILLISECONDS_PER_HOUR = 60 * MILLISECONDS_PER_MINUTE;
+export const MILLISECONDS_PER_DAY = 24 * MILLISECONDS_PER_HOUR;
