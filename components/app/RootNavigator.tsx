@@ -1,0 +1,27 @@
+import { LocaleProvider, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+
+import { SheetHost } from '@/components/ui/SheetHost';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { useLocale } from '@/hooks/useLocale';
+import { useTheme } from '@/hooks/useTheme';
+
+import { QueryProvider } from './QueryProvider';
+
+export function RootNavigator() {
+  const { direction } = useLocale();
+  const { colors } = useTheme();
+
+  return (
+    <LocaleProvider direction={direction}>
+      <StatusBar style="auto" />
+      <ToastHost>
+        <QueryProvider>
+          <SheetHost>
+            <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+          </SheetHost>
+        </QueryProvider>
+      </ToastHost>
+    </LocaleProvider>
+  );
+}

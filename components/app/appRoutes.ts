@@ -1,0 +1,2 @@
+/** The modules under `app/`, collected by Metro. */
+export const APP_ROUTES = require.context('../../app');

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import type { SheetHeaderProps } from './SheetHeader';
+
+interface ConfirmSheetProps extends SheetHeaderProps {
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  /** Called after `onClose`. */
+  onConfirm: () => void;
+}
+
+export function ConfirmSheet({ message, confirmLabel, isDestructive, onConfirm, ...sheetProps }: ConfirmSheetProps) {
+  const { t } = useTranslation();
+
+  function confirmAction() {
+    sheetProps.onClose();
+    onConfirm();
+  }
+
+  return (
+    <Sheet {...sheetProps}>
+      <AppText color="textSecondary">{message}</AppText>
+      <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={confirmAction} />
+      <Button label={t('actions.cancel')} variant="outline" onPress={sheetProps.onClose} />
+    </Sheet>
+  );
+}

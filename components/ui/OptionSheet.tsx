@@ -1,0 +1,37 @@
+import { CardList } from './CardList';
+import { ChoiceRow } from './ChoiceRow';
+import type { SelectionProps } from './selection';
+import { Sheet } from './Sheet';
+import type { SheetHeaderProps } from './SheetHeader';
+
+type OptionSheetProps<Value extends string> = SheetHeaderProps & SelectionProps<Value>;
+
+/** Selects one option and closes. */
+export function OptionSheet<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...sheetProps
+}: OptionSheetProps<Value>) {
+  function selectOption(selectedValue: Value) {
+    sheetProps.onClose();
+    onChange(selectedValue);
+  }
+
+  return (
+    <Sheet {...sheetProps}>
+      <CardList role="radiogroup">
+        {options.map((option) => (
+          <ChoiceRow
+            key={option.value}
+            role="radio"
+            title={option.label}
+            subtitle={option.description}
+            isChecked={option.value === value}
+            onPress={() => selectOption(option.value)}
+          />
+        ))}
+      </CardList>
+    </Sheet>
+  );
+}

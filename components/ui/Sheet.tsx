@@ -1,0 +1,110 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import { RADIUS, SPACING } from '@/constants/layout';
+import { IsInSheetContext, SheetHostContext } from '@/context/SheetContext';
+import { ThemeContext } from '@/context/ThemeContext';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { useTheme } from '@/hooks/useTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+
+const MAX_SHEET_WIDTH = 560;
+const TALL_SNAP_POINTS = ['90%'];
+const ANIMATION_CONFIG = { duration: 250 };
+
+interface SheetProps extends SheetHeaderProps {
+  /** Gives the sheet a fixed height, for a `SheetList`. By default it fits its content and scrolls when needed. */
+  isTall?: boolean;
+  /** 0 leaves the screen undimmed, for a sheet that previews a change on it. */
+  backdropOpacity?: number;
+  /** Rendered through a portal, one commit late: keep the state of a text field in a component inside the sheet. */
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that is open while it is mounted. `onClose` asks the parent to unmount it. */
+export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose, children }: SheetProps) {
+  const { colors, themeName } = useTheme();
+  const { insets } = useWindowLayout();
+  const sheetRef = useRef<BottomSheet>(null);
+  const snapIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(snapIndex.get(), [-1, 0], [0, backdropOpacity], 'clamp'),
+  }));
+
+  function closeSheet() {
+    Keyboard.dismiss();
+    sheetRef.current?.forceClose();
+  }
+
+  const registerSheet = useRequiredContext(SheetHostContext);
+  useEffect(() => registerSheet(), [registerSheet]);
+  useAndroidBackButton(closeSheet);
+
+  const contentStyle = [styles.content, { paddingBottom: insets.bottom + SPACING.lg }];
+  const content = (
+    <ThemeContext value={themeName}>
+      <IsInSheetContext value>
+        <SheetHeader title={title} subtitle={subtitle} onClose={closeSheet} />
+        {children}
+      </IsInSheetContext>
+    </ThemeContext>
+  );
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={closeSheet}
+        style={StyleSheet.absoluteFill}
+      >
+        <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
+          <Pressable tabIndex={-1} onPress={closeSheet} style={styles.fill} />
+        </Animated.View>
+        <View style={styles.column}>
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animatedIndex={snapIndex}
+            animationConfigs={ANIMATION_CONFIG}
+            snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+            enableDynamicSizing={!isTall}
+            enablePanDownToClose
+            activeOffsetY={[-SPACING.sm, SPACING.sm]}
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + SPACING.sm}
+            handleComponent={null}
+            backgroundComponent={null}
+            style={[styles.sheet, { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.outline}` }]}
+            onClose={onClose}
+          >
+            {isTall ? (
+              <View style={[styles.fill, contentStyle]}>{content}</View>
+            ) : (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+                {content}
+              </BottomSheetScrollView>
+            )}
+          </BottomSheet>
+        </View>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  backdrop: { backgroundColor: 'black' },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_SHEET_WIDTH, pointerEvents: 'box-none' },
+  sheet: { borderTopStartRadius: RADIUS.sheet, borderTopEndRadius: RADIUS.sheet },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

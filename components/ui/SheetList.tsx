@@ -1,0 +1,35 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { StyleSheet, type FlatListProps, type ListRenderItemInfo } from 'react-native';
+
+import { CardListItem } from './CardList';
+
+interface SheetListProps<Item> extends Pick<FlatListProps<Item>, 'getItemLayout' | 'initialScrollIndex'> {
+  items: Item[];
+  getItemKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  emptyState?: ReactElement;
+}
+
+/** A virtualized card of rows that fills the rest of a tall sheet. */
+export function SheetList<Item>({ items, getItemKey, renderItem, emptyState, ...listProps }: SheetListProps<Item>) {
+  return (
+    <BottomSheetFlatList
+      {...listProps}
+      data={items}
+      keyExtractor={getItemKey}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={emptyState}
+      renderItem={({ item, index }: ListRenderItemInfo<Item>) => (
+        <CardListItem index={index} itemCount={items.length}>
+          {renderItem(item)}
+        </CardListItem>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

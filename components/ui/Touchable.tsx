@@ -1,0 +1,21 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A `Pressable` with the app's pressed and disabled states. Its default role is `button`. */
+export function Touchable({ style, ...pressableProps }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,31 @@
+import { loadAsync } from 'expo-font';
+import { useEffect, useState } from 'react';
+
+import { FONT_ASSETS } from '@/constants/fonts';
+import { startAppServices, type AppServices } from '@/lib/appServices';
+import type { PlatformServices } from '@/lib/platform/platformServices';
+
+type StartupState = { status: 'loading' } | { status: 'failed' } | { status: 'ready'; services: AppServices };
+
+/** Opens the databases, starts the services and loads the fonts. The services stop on unmount. */
+export function useStartup(platform: PlatformServices): StartupState & { retryStartup: () => void } {
+  const [state, setState] = useState<StartupState>({ status: 'loading' });
+  const [attemptCount, setAttemptCount] = useState(1);
+
+  useEffect(() => {
+    // Text falls back to the system font, so a font failure does not stop the app.
+    const fontsLoaded = loadAsync(FONT_ASSETS).catch((error) => platform.logger.warn('Loading fonts failed', error));
+    const startup = Promise.all([startAppServices(platform), fontsLoaded]).then(
+      ([services]): StartupState => ({ status: 'ready', services }),
+      (error): StartupState => {
+        platform.logger.warn(`Startup attempt ${attemptCount} failed`, error);
+        return { status: 'failed' };
+      },
+    );
+
+    void startup.then(setState);
+    return () => void startup.then((result) => (result.status === 'ready' ? result.services.stopServices() : null));
+  }, [platform, attemptCount]);
+
+  return { ...state, retryStartup: () => setAttemptCount(attemptCount + 1) };
+}
