@@ -1,14 +1,17 @@
 import type { BookLanguage } from '../../catalog/bookLanguage';
+import type { PageText } from '../text/extractPageText';
+import { removeStamps } from '../text/scannedPages';
+import { LETTER } from '../text/scripts';
+import { withTextExtractor, type TextExtractor } from '../text/withTextExtractor';
 import { createCover, type Cover } from './cover';
-import { withDocument, withPage, type PdfPage } from './document';
-import { pdfium } from './pdfium';
+import { withDocument, withPage, type PdfDocument } from './document';
 import type { Bitmap } from './renderPage';
 import { createThumbnailSheet, renderThumbnail, TILES_PER_SHEET } from './thumbnails';
 
 export { PdfError, type PdfErrorCode } from './PdfError';
 
 /** Increment when the same PDF would give different output, so that the next publish processes every book again. */
-export const EXTRACTOR_VERSION = 1;
+export const EXTRACTOR_VERSION = 2;
 
 export interface PdfProgress {
   completedPageCount: number;
@@ -40,37 +43,60 @@ export interface ProcessedPdf {
 
 /** Derives everything that the catalog publishes about a PDF. Throws a PdfError if the PDF cannot be published. */
 export function processPdf(options: ProcessPdfOptions): Promise<ProcessedPdf> {
+  const { language, ocrMode, onProgress } = options;
+
   return withDocument(options.pdfPath, async (document) => {
     const { pageCount, hasOutline } = document;
-    const canExtractText = document.allowsCopying || options.allowTextExtraction;
+    const reportProgress = (completedPageCount = 0) => onProgress?.({ completedPageCount, pageCount });
     const cover = await createCover(document, options.coverImagePath);
-    const pages: ProcessedPdf['pages'] = [];
-    const thumbnailSheets: Buffer[] = [];
-    const thumbnails: Bitmap[] = [];
 
-    for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
-      await withPage(document, pageNumber, (page) => {
-        thumbnails.push(renderThumbnail(page));
-        const text = canExtractText ? readText(page) : '';
-        if (text !== '') pages.push({ page: pageNumber, text });
-      });
-      if (thumbnails.length === TILES_PER_SHEET || pageNumber === pageCount) {
-        thumbnailSheets.push(await createThumbnailSheet(thumbnails.splice(0)));
-      }
-      options.onProgress?.({ completedPageCount: pageNumber, pageCount });
-    }
+    const canExtractText = document.allowsCopying || options.allowTextExtraction;
+    const { thumbnailSheets, pageTexts } = canExtractText
+      ? await withTextExtractor(document, { language, ocrMode, onPageSampled: reportProgress }, (extractText) =>
+          processPages(document, reportProgress, extractText),
+        )
+      : await processPages(document, reportProgress);
 
-    const pageDirection = document.declaresRightToLeft || options.language === 'ar' ? 'rtl' : 'ltr';
-    const textStatus = !canExtractText ? 'copy-restricted' : pages.length > 0 ? 'searchable' : 'no-text';
-    return { pageCount, hasOutline, pageDirection, cover, thumbnailSheets, pages, textStatus, ocrPageCount: 0 };
+    const pages = selectPublishedText(pageTexts);
+    const extractionStatus = pages.length > 0 ? 'searchable' : 'no-text';
+    return {
+      pageCount,
+      hasOutline,
+      pageDirection: document.declaresRightToLeft || language === 'ar' ? 'rtl' : 'ltr',
+      cover,
+      thumbnailSheets,
+      pages,
+      textStatus: canExtractText ? extractionStatus : 'copy-restricted',
+      ocrPageCount: pageTexts.filter(({ usedOcr }) => usedOcr).length,
+    };
   });
 }
 
-function readText(page: PdfPage): string {
-  const textPage = pdfium.FPDFText_LoadPage(page.handle);
-  const characters = Array.from({ length: pdfium.FPDFText_CountChars(textPage) }, (_, index) =>
-    String.fromCodePoint(pdfium.FPDFText_GetUnicode(textPage, index)),
-  );
-  pdfium.FPDFText_ClosePage(textPage);
-  return characters.join('').trim();
+/** Loads each page once for both its thumbnail and its text, and holds the pixels of one sheet at a time. */
+async function processPages(
+  document: PdfDocument,
+  onPageCompleted: (pageNumber: number) => void,
+  extractText?: TextExtractor,
+): Promise<{ thumbnailSheets: Buffer[]; pageTexts: PageText[] }> {
+  const thumbnails: Bitmap[] = [];
+  const thumbnailSheets: Buffer[] = [];
+  const pageTexts: PageText[] = [];
+
+  for (let pageNumber = 1; pageNumber <= document.pageCount; pageNumber++) {
+    await withPage(document, pageNumber, async (page) => {
+      thumbnails.push(renderThumbnail(page));
+      if (extractText) pageTexts.push(await extractText(page));
+    });
+    if (thumbnails.length === TILES_PER_SHEET || pageNumber === document.pageCount) {
+      thumbnailSheets.push(await createThumbnailSheet(thumbnails.splice(0)));
+    }
+    onPageCompleted(pageNumber);
+  }
+  return { thumbnailSheets, pageTexts };
+}
+
+function selectPublishedText(pageTexts: PageText[]): ProcessedPdf['pages'] {
+  return removeStamps(pageTexts)
+    .filter(({ text }) => LETTER.test(text))
+    .map(({ page, text }) => ({ page, text }));
 }

@@ -1,7 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
 import type { PdfPage } from './document';
-import { pdfium, runtime } from './pdfium';
+import { pdfium, readNumbers, runtime } from './pdfium';
 
 const CHANNEL_COUNT = 4;
 const OPAQUE_WHITE = 0xffffffff;
@@ -12,6 +12,11 @@ const FPDF_REVERSE_BYTE_ORDER = 0x10;
 export interface Size {
   width: number;
   height: number;
+}
+
+export interface Point {
+  x: number;
+  y: number;
 }
 
 /** Opaque RGBA pixels. */
@@ -42,4 +47,20 @@ export function renderPage(page: PdfPage, bounds: Size): Bitmap {
 /** Starts a sharp pipeline from a bitmap. */
 export function loadBitmap({ pixels, ...raw }: Bitmap): Sharp {
   return sharp(pixels, { raw }).removeAlpha();
+}
+
+/** Renders the page as renderPage does, but without the objects in `hiddenObjects`. */
+export function renderPageWithout(page: PdfPage, bounds: Size, hiddenObjects: number[]): Bitmap {
+  for (const object of hiddenObjects) pdfium.FPDFPageObj_SetIsActive(object, false);
+  const bitmap = renderPage(page, bounds);
+  for (const object of hiddenObjects) pdfium.FPDFPageObj_SetIsActive(object, true);
+  return bitmap;
+}
+
+/** Converts a pixel of the page's bitmap to the page's own coordinates. */
+export function convertToPagePoint(page: PdfPage, { width, height }: Size, pixel: Point): Point {
+  const [x, y] = readNumbers('double', (xPointer, yPointer) =>
+    pdfium.FPDF_DeviceToPage(page.handle, 0, 0, width, height, 0, pixel.x, pixel.y, xPointer, yPointer),
+  );
+  return { x, y };
 }

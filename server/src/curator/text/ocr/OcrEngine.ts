@@ -1,0 +1,87 @@
+import { createRequire } from 'node:module';
+import { dirname } from 'node:path';
+
+import Tesseract from 'tesseract.js';
+
+import type { BookLanguage } from '../../../catalog/bookLanguage';
+import type { Box } from '../../pdf/box';
+import type { PdfPage } from '../../pdf/document';
+import { convertToPagePoint, loadBitmap, renderPageWithout, type Size } from '../../pdf/renderPage';
+import type { TextLine } from '../textLines';
+
+export const ARABIC_MODEL = 'ara';
+/** Tesseract's data packages include no Coptic model. */
+export const OCR_MODELS: Partial<Record<BookLanguage, string>> = {
+  ar: ARABIC_MODEL,
+  en: 'eng',
+  de: 'deu',
+  fr: 'fra',
+  it: 'ita',
+  nl: 'nld',
+};
+
+/** About 200 dpi for an A4 page and 300 dpi for an A5 page. */
+const IMAGE_BOUNDS: Size = { width: 2400, height: 2400 };
+
+export interface OcrWord {
+  text: string;
+  /** From 0 to 1. */
+  confidence: number;
+  /** In the page's own coordinates. */
+  box: Box;
+}
+
+/** Runs Tesseract offline. A model is loaded on first use, so a book that needs no OCR pays nothing. */
+export class OcrEngine {
+  readonly #workers = new Map<string, Tesseract.Worker>();
+
+  /** Returns the words of each line. Hiding text in other scripts keeps the model from misreading it. */
+  async recognizePage(page: PdfPage, model: string, hiddenLines: TextLine[]): Promise<OcrWord[][]> {
+    const worker = this.#workers.get(model) ?? (await startWorker(model));
+    this.#workers.set(model, worker);
+
+    const hiddenObjects = hiddenLines.flatMap(({ glyphs }) => glyphs.map(({ run }) => run.textObject));
+    const bitmap = renderPageWithout(page, IMAGE_BOUNDS, hiddenObjects);
+    const image = await loadBitmap(bitmap).toColorspace('b-w').png({ compressionLevel: 1 }).toBuffer();
+    const { data } = await worker.recognize(image, {}, { text: false, blocks: true });
+
+    const lines = (data.blocks ?? []).flatMap(({ paragraphs }) => paragraphs).flatMap((paragraph) => paragraph.lines);
+    return lines.map(({ words }) => words.map((word) => convertWord(word, page, bitmap)));
+  }
+
+  async close(): Promise<void> {
+    for (const worker of this.#workers.values()) await worker.terminate();
+  }
+}
+
+async function startWorker(model: string): Promise<Tesseract.Worker> {
+  const modelPath = createRequire(import.meta.url).resolve(
+    `@tesseract.js-data/${model}/4.0.0_best_int/${model}.traineddata.gz`,
+  );
+  // Without these options, tesseract.js downloads the model and caches it in the working directory.
+  const worker = await Tesseract.createWorker(model, Tesseract.OEM.LSTM_ONLY, {
+    langPath: dirname(modelPath),
+    cacheMethod: 'none',
+  });
+  await worker.setParameters({
+    // Finds columns; the default reads the page as one block.
+    tessedit_pageseg_mode: Tesseract.PSM.AUTO,
+    // Skips a second pass over every doubtful line as light text on a dark ground.
+    tessedit_do_invert: '0',
+    // A path in Tesseract's virtual file system. Its diagnostics would otherwise go to the curator's terminal.
+    debug_file: '/dev/null',
+  });
+  return worker;
+}
+
+function convertWord({ text, confidence, bbox }: Tesseract.Word, page: PdfPage, imageSize: Size): OcrWord {
+  const start = convertToPagePoint(page, imageSize, { x: bbox.x0, y: bbox.y0 });
+  const end = convertToPagePoint(page, imageSize, { x: bbox.x1, y: bbox.y1 });
+  const box = {
+    left: Math.min(start.x, end.x),
+    right: Math.max(start.x, end.x),
+    bottom: Math.min(start.y, end.y),
+    top: Math.max(start.y, end.y),
+  };
+  return { text, confidence: confidence / 100, box };
+}

@@ -1,0 +1,30 @@
+import type { BookLanguage } from '../../catalog/bookLanguage';
+import type { PdfDocument, PdfPage } from '../pdf/document';
+import { extractPageText, type PageText } from './extractPageText';
+import { measureArabicAccuracy } from './ocr/measureArabicAccuracy';
+import { OcrEngine } from './ocr/OcrEngine';
+
+export type TextExtractor = (page: PdfPage) => Promise<PageText>;
+
+interface TextExtractorOptions {
+  language: BookLanguage;
+  ocrMode: 'auto' | 'off';
+  onPageSampled?: () => void;
+}
+
+/** Decides once how far the book's text layer can be trusted, and gives `callback` an extractor for its pages. */
+export async function withTextExtractor<T>(
+  document: PdfDocument,
+  { language, ocrMode, onPageSampled }: TextExtractorOptions,
+  callback: (extractText: TextExtractor) => Promise<T>,
+): Promise<T> {
+  if (ocrMode === 'off') return callback((page) => extractPageText(page));
+
+  const engine = new OcrEngine();
+  try {
+    const arabicAccuracy = await measureArabicAccuracy(document, { engine, language, onPageSampled });
+    return await callback((page) => extractPageText(page, { engine, language, arabicAccuracy }));
+  } finally {
+    await engine.close();
+  }
+}
