@@ -5,11 +5,9 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, or else the first Chromium executable on PATH. */
 export function findChromiumPath(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
-    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
-  );
-  const chromiumPath = CHROMIUM_PATH || candidates.find((candidate) => existsSync(candidate));
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
+  const chromiumPath = process.env.CHROMIUM_PATH || candidates.find((candidate) => existsSync(candidate));
   if (!chromiumPath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   return chromiumPath;
 }

@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { FAULT_SWITCH_PATH, handleFaultSwitch } from './faultSwitch';
 import { type Fault, FaultRules, type FaultScope } from './faults';
+import { FAULT_SWITCH_PATH, handleFaultSwitch } from './faultSwitch';
 import { handleRequest, type RecordedRequest } from './handleRequest';
 import { type BookInput, Library, type ManifestEntry } from './library';
 import { RateLimiter } from './rateLimiter';

@@ -1,7 +1,7 @@
 import { createPdf } from './createPdf';
 import type { BookInput } from './library';
 
-const SAMPLE_BOOKS = [
+const SAMPLE_BOOKS: (BookInput & { pageTexts: string[] })[] = [
   {
     id: 'hours-of-prayer',
     title: 'The Hours of Prayer',
