@@ -6,6 +6,7 @@ import type { PlatformServices } from '@/lib/platform/platformServices';
 
 import { openDatabase } from './database';
 import { DirectionView } from './DirectionView';
+import { playHapticFeedback } from './haptics';
 import { createLifecycleStore } from './lifecycle';
 import { createNetworkStore } from './network';
 import { getServerUrl } from './serverUrl';
@@ -20,6 +21,7 @@ export function createNativePlatform(): PlatformServices {
     network: createNetworkStore(),
     lifecycle: createLifecycleStore(),
     createUuid: randomUUID,
+    playHapticFeedback,
     DirectionView,
   };
 }

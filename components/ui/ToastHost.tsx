@@ -49,6 +49,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!content) return;
     AccessibilityInfo.announceForAccessibility(content.message);
+    if (content.isPersistent) return;
     const timer = setTimeout(() => setContent(null), content.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [content]);

@@ -41,6 +41,7 @@ export function createNodePlatform<Overrides extends Partial<PlatformServices>>(
     network,
     lifecycle: createStore<LifecycleState>(() => ({ isForeground: true })),
     createUuid: randomUUID,
+    playHapticFeedback: () => undefined,
     DirectionView: () => null,
   } satisfies PlatformServices;
   return Object.assign(platform, overrides);

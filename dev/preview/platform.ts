@@ -20,6 +20,7 @@ export async function createPreviewPlatform(): Promise<PlatformServices> {
     network: networkStore,
     lifecycle: createLifecycleStore(),
     createUuid: () => crypto.randomUUID(),
+    playHapticFeedback: () => undefined,
     DirectionView,
   };
 }

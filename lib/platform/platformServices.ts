@@ -25,6 +25,8 @@ export interface PlatformServices {
   network: ReadonlyStore<NetworkState>;
   lifecycle: ReadonlyStore<LifecycleState>;
   createUuid(): string;
+  /** A light tick that confirms a toggle. */
+  playHapticFeedback(): void;
   /** A `View` that sets the layout direction of its descendants. */
   DirectionView: ComponentType<DirectionViewProps>;
 }

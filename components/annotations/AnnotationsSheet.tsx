@@ -1,0 +1,65 @@
+import BookMarked from 'lucide-react-native/icons/book-marked';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetList } from '@/components/ui/SheetList';
+import { useAnnotations } from '@/hooks/annotations/useAnnotations';
+import type { BookSummary } from '@/lib/catalog/book';
+
+import { AnnotationRow } from './AnnotationRow';
+import { NoteEditorSheet } from './NoteEditorSheet';
+
+const KIND_FILTERS = ['all', 'bookmark', 'note'] as const;
+
+interface AnnotationsSheetProps {
+  book: BookSummary;
+  /** The Reader's page. With it, the sheet offers to add a note there. */
+  currentPage?: number;
+  onSelectPage: (page: number) => void;
+  onClose: () => void;
+}
+
+export function AnnotationsSheet({ book, currentPage, onSelectPage, onClose }: AnnotationsSheetProps) {
+  const { t } = useTranslation('annotations');
+  const [kindFilter, setKindFilter] = useState<(typeof KIND_FILTERS)[number]>('all');
+  const [isAddingNote, setIsAddingNote] = useState(false);
+  const annotations = useAnnotations(book.id)?.filter(({ kind }) => kindFilter === 'all' || kind === kindFilter);
+
+  function selectPage(page: number) {
+    onClose();
+    onSelectPage(page);
+  }
+
+  return (
+    <Sheet isTall title={t('title')} subtitle={book.title} onClose={onClose}>
+      <SegmentedControl
+        options={KIND_FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
+        value={kindFilter}
+        onChange={setKindFilter}
+      />
+      <SheetList
+        items={annotations ?? []}
+        getItemKey={(annotation) => annotation.id}
+        renderItem={(annotation) => <AnnotationRow book={book} annotation={annotation} onSelectPage={selectPage} />}
+        emptyState={
+          annotations && <EmptyState icon={BookMarked} title={t(`empty.${kindFilter}`)} message={t('emptyHint')} />
+        }
+      />
+      {currentPage !== undefined && (
+        <>
+          <Button
+            icon={Plus}
+            label={t('note.addToPage', { page: currentPage })}
+            onPress={() => setIsAddingNote(true)}
+          />
+          {isAddingNote && <NoteEditorSheet book={book} page={currentPage} onClose={() => setIsAddingNote(false)} />}
+        </>
+      )}
+    </Sheet>
+  );
+}
