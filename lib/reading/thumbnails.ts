@@ -11,3 +11,13 @@ export function getThumbnailSheetPaths({ thumbnailPath, pageCount }: Book): stri
   const sheetCount = Math.ceil(pageCount / PAGES_PER_SHEET);
   return Array.from({ length: sheetCount }, (_value, sheetIndex) => `${thumbnailPath}/${sheetIndex}.webp`);
 }
+
+/** Returns the sprite sheet and the tile within it that show `page`. */
+export function locateThumbnail(page: number): { sheetIndex: number; rowIndex: number; columnIndex: number } {
+  const tileIndex = (page - 1) % PAGES_PER_SHEET;
+  return {
+    sheetIndex: Math.floor((page - 1) / PAGES_PER_SHEET),
+    rowIndex: Math.floor(tileIndex / THUMBNAIL_SHEET.columnCount),
+    columnIndex: tileIndex % THUMBNAIL_SHEET.columnCount,
+  };
+}

@@ -1,0 +1,63 @@
+import { clampNumber } from '@/lib/clampNumber';
+
+/** The library sends no event for a jump to the page on screen, so the wait for one has to end. */
+export const JUMP_TIMEOUT_MS = 500;
+
+interface PageTrackerOptions {
+  initialPage: number;
+  /** True if the native view numbers the pages from the end of the file. */
+  isMirrored: boolean;
+  setNativePage: (nativePage: number) => void;
+}
+
+export interface PageTracker {
+  goToPage(page: number): void;
+  handleLoad(pageCount: number): void;
+  handleTap(): void;
+  /** Returns the page that the user moved to, or `null` for an event caused by a load or a jump. */
+  resolvePageEvent(nativePage: number): number | null;
+}
+
+/** Converts between react-native-pdf's page numbers and the file's, and drops its false page events. */
+export function createPageTracker({ initialPage, isMirrored, setNativePage }: PageTrackerOptions): PageTracker {
+  let currentPage = initialPage;
+  /** 0 until the file has loaded. */
+  let pageCount = 0;
+  let jumpDeadline = 0;
+  let isAfterTap = false;
+
+  const convertPage = (page: number) => (isMirrored ? pageCount + 1 - page : page);
+
+  function goToPage(page: number) {
+    currentPage = page;
+    if (pageCount === 0) return;
+    jumpDeadline = performance.now() + JUMP_TIMEOUT_MS;
+    setNativePage(convertPage(clampNumber(page, 1, pageCount)));
+  }
+
+  return {
+    goToPage,
+    handleLoad(loadedPageCount) {
+      pageCount = loadedPageCount;
+      // Android loads more than once, and starts a mirrored file on the wrong page each time.
+      goToPage(currentPage);
+    },
+    handleTap() {
+      isAfterTap = true;
+    },
+    resolvePageEvent(nativePage) {
+      if (pageCount === 0) return null;
+      const page = convertPage(nativePage);
+      const isLinkTarget = isAfterTap && Math.abs(page - currentPage) > 1;
+      isAfterTap = false;
+
+      if (page === currentPage) jumpDeadline = 0;
+      if (page === currentPage || performance.now() < jumpDeadline) return null;
+
+      // An internal link is not mirrored: it lands on the native page that has its destination's number.
+      if (isMirrored && isLinkTarget) goToPage(nativePage);
+      else currentPage = page;
+      return currentPage;
+    },
+  };
+}
