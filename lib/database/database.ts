@@ -4,7 +4,16 @@ import type { SqlConnection } from './sqlConnection';
 
 /** A group of tables that change together. It is also the first element of the query keys that read them. */
 export type Resource =
-  'catalog' | 'downloads' | 'searchIndex' | 'readingStates' | 'bookmarks' | 'notes' | 'favorites' | 'annotatedBooks';
+  | 'catalog'
+  | 'catalogInfo'
+  | 'downloads'
+  | 'searchIndex'
+  | 'recentSearches'
+  | 'readingStates'
+  | 'bookmarks'
+  | 'notes'
+  | 'favorites'
+  | 'annotatedBooks';
 
 type ChangeListener = (resource: Resource) => void;
 

@@ -20,6 +20,8 @@ interface NumberOptions {
 /** Times are epoch milliseconds. The examples are English. */
 export interface Formatter {
   formatNumber(value: number): string;
+  /** Localizes the digits of an identifier, without grouping. */
+  formatDigits(text: string): string;
   /** 0.154 gives "15%". Only a `fraction` of 1 gives "100%". */
   formatPercent(fraction: number): string;
   /** "18.4 MB" */
@@ -61,9 +63,11 @@ function countCalendarDays(startTime: number, endTime: number): number {
 }
 
 export function createFormatter(numberOptions: NumberOptions, t: TFunction): Formatter {
+  const formatDigits = (text: string) => convertDigits(text, numberOptions.digitStyle);
+
   function createDateFormatter(options: Intl.DateTimeFormatOptions): (time: number) => string {
     const format = new Intl.DateTimeFormat(numberOptions.intlLocale, options);
-    return (time) => convertDigits(format.format(time), numberOptions.digitStyle);
+    return (time) => formatDigits(format.format(time));
   }
 
   const dateOptions = { year: 'numeric', month: 'short', day: 'numeric' } as const;
@@ -73,6 +77,7 @@ export function createFormatter(numberOptions: NumberOptions, t: TFunction): For
 
   return {
     formatNumber: createNumberFormatter(numberOptions),
+    formatDigits,
     formatPercent: (fraction) =>
       t('format.percent', { value: fraction < 1 ? Math.min(99, Math.round(fraction * 100)) : 100 }),
     formatSize(byteCount) {

@@ -23,6 +23,10 @@ const settingSchemas = {
   brightness: number().min(MIN_BRIGHTNESS).max(MAX_BRIGHTNESS).nullable().default(null),
   scrollMode: string().oneOf(SCROLL_MODES).default('paged'),
   wifiOnly: boolean().default(false),
+  /** Stops the indexing of books that are not downloaded. */
+  indexingPaused: boolean().default(false),
+  /** The reader agreed to a search index above its size limit. */
+  largeIndexAllowed: boolean().default(false),
   syncEnabled: boolean().default(false),
 };
 
