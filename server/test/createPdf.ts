@@ -1,11 +1,6 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 
 import PDFDocument from 'pdfkit';
-
-export const ARABIC_FONT_PATH = createRequire(import.meta.url).resolve(
-  '@expo-google-fonts/noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf',
-);
 
 /** A page's Latin text, or a function that draws the page. */
 export type TestPage = string | ((document: PDFKit.PDFDocument) => unknown);

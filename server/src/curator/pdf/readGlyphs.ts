@@ -1,3 +1,4 @@
+import { groupByKey } from '../groupByKey';
 import { detachActualText, type ActualTextSpan } from './actualText';
 import type { PdfPage } from './document';
 import { readGlyphGeometry, readTextTransform, type GlyphGeometry, type TextTransform } from './glyphGeometry';
@@ -30,17 +31,12 @@ export function readGlyphs(page: PdfPage): Glyph[] {
   try {
     const charIndexesByObject = groupCharIndexes(textPage);
     return textObjects.flatMap((textObject, drawIndex) => {
-      const charIndexes = charIndexesByObject.get(textObject);
-      if (!charIndexes) return [];
-      const [first] = charIndexes;
-      const fontName = readString((pointer, size) => pdfium.FPDFText_GetFontInfo(textPage, first, pointer, size, 0));
-      const run = {
-        textObject,
-        drawIndex,
-        fontName,
-        actualText: spans.get(textObject),
-        ...readTextTransform(textPage, first),
-      };
+      const charIndexes = charIndexesByObject.get(textObject) ?? [];
+      const [firstIndex] = charIndexes;
+      if (firstIndex === undefined) return [];
+
+      const font = { fontName: readFontName(textPage, firstIndex), ...readTextTransform(textPage, firstIndex) };
+      const run = { textObject, drawIndex, actualText: spans.get(textObject), ...font };
       return readRunGlyphs(textPage, charIndexes, run);
     });
   } finally {
@@ -49,16 +45,13 @@ export function readGlyphs(page: PdfPage): Glyph[] {
 }
 
 /** The spaces and line breaks that PDFium infers belong to no text object, so they end up in no run. */
-function groupCharIndexes(textPage: number): Map<number, [number, ...number[]]> {
-  const groups = new Map<number, [number, ...number[]]>();
-  const charCount = pdfium.FPDFText_CountChars(textPage);
-  for (let charIndex = 0; charIndex < charCount; charIndex++) {
-    const textObject = pdfium.FPDFText_GetTextObject(textPage, charIndex);
-    const group = groups.get(textObject);
-    if (group) group.push(charIndex);
-    else groups.set(textObject, [charIndex]);
-  }
-  return groups;
+function groupCharIndexes(textPage: number): Map<number, number[]> {
+  const charIndexes = Array.from({ length: pdfium.FPDFText_CountChars(textPage) }, (_, charIndex) => charIndex);
+  return groupByKey(charIndexes, (charIndex) => pdfium.FPDFText_GetTextObject(textPage, charIndex));
+}
+
+function readFontName(textPage: number, charIndex: number): string {
+  return readString((pointer, size) => pdfium.FPDFText_GetFontInfo(textPage, charIndex, pointer, size, 0));
 }
 
 /** Characters with the same geometry are one glyph, even where PDFium's reordering has separated them. */

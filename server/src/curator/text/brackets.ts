@@ -5,7 +5,10 @@ const BRACKET_PAIRS = [
   ['«', '»'],
 ] as const;
 
-const WORD_CHARACTER = /[\p{L}\p{M}\p{N}]/u;
+/** The context looks past one adjacent bracket, as in a nested pair. */
+const CONTEXT_LENGTH = 2;
+const WORD_END = /[\p{L}\p{M}\p{N}][()[\]]?$/u;
+const WORD_START = /^[()[\]]?[\p{L}\p{N}]/u;
 
 /**
  * Decides from its context whether each bracket opens or closes. In right-to-left text the stored character does not
@@ -18,8 +21,8 @@ export function orientBrackets(text: string): string {
 function orientPair(text: string, opening: string, closing: string): string {
   let isOpen = false;
   return text.replace(new RegExp(`[\\${opening}\\${closing}]`, 'g'), (_bracket, index: number) => {
-    const followsWord = WORD_CHARACTER.test(text.charAt(index - 1));
-    const precedesWord = WORD_CHARACTER.test(text.charAt(index + 1));
+    const followsWord = WORD_END.test(text.substring(index - CONTEXT_LENGTH, index));
+    const precedesWord = WORD_START.test(text.substring(index + 1, index + 1 + CONTEXT_LENGTH));
     // A bracket that touches a word on both sides or on neither alternates with the previous one.
     isOpen = followsWord === precedesWord ? !isOpen : precedesWord;
     return isOpen ? opening : closing;

@@ -1,5 +1,5 @@
 import type { Glyph } from '../pdf/readGlyphs';
-import { isMark, LETTER, RIGHT_TO_LEFT_LETTER } from './scripts';
+import { isMark, LEFT_TO_RIGHT_LETTER, LETTER, RIGHT_TO_LEFT_LETTER } from './scripts';
 import { splitBetween } from './splitBetween';
 
 /** Wider than kerning and narrower than the tightest justified space. */
@@ -8,6 +8,8 @@ const MIN_WORD_GAP_EM = 0.15;
 const MAX_LETTER_SPACING_EM = 0.4;
 /** The padding of two adjacent table cells. */
 const MIN_COLUMN_GAP_EM = 0.75;
+
+const SINGLE_LETTER = /^\p{L}\p{M}*$/u;
 
 /** Sorts by center, because a letter's stroke can overhang its neighbor on either side. */
 export function sortLeftToRight(line: Glyph[]): Glyph[] {
@@ -34,6 +36,8 @@ export function attachMarks(line: Glyph[]): Glyph[] {
 
 /** Splits a sorted line between table cells of different directions, and returns the cells in drawing order. */
 export function splitColumns(line: Glyph[]): Glyph[][] {
+  if (!hasRightToLeftLetter(line) || !line.some(({ text }) => LEFT_TO_RIGHT_LETTER.test(text))) return [line];
+
   const cells = splitBetween(line, (previous, next) => getGap(previous, next) >= MIN_COLUMN_GAP_EM);
   return splitBetween(cells, (previous, next) => hasRightToLeftLetter(previous) !== hasRightToLeftLetter(next))
     .map((sameDirectionCells) => sameDirectionCells.flat())
@@ -57,7 +61,7 @@ export function isWordGap(previous: Glyph, next: Glyph, letterSpacing = 0): bool
 function getLetterSpacing(line: Glyph[]): number {
   const gaps = line.flatMap((glyph, index) => {
     const previous = line[index - 1];
-    return previous && LETTER.test(previous.text) && LETTER.test(glyph.text) ? getGap(previous, glyph) : [];
+    return previous && [previous, glyph].every(({ text }) => SINGLE_LETTER.test(text)) ? getGap(previous, glyph) : [];
   });
   const medianGap = gaps.sort((first, second) => first - second)[Math.floor((gaps.length - 1) / 2)] ?? 0;
   return medianGap > 0 && medianGap < MAX_LETTER_SPACING_EM ? medianGap : 0;

@@ -33,12 +33,12 @@ export interface OcrWord {
 
 /** Runs Tesseract offline. A model is loaded on first use, so a book that needs no OCR pays nothing. */
 export class OcrEngine {
-  readonly #workers = new Map<string, Tesseract.Worker>();
+  private readonly workers = new Map<string, Tesseract.Worker>();
 
   /** Returns the words of each line. Hiding text in other scripts keeps the model from misreading it. */
   async recognizePage(page: PdfPage, model: string, hiddenLines: TextLine[]): Promise<OcrWord[][]> {
-    const worker = this.#workers.get(model) ?? (await startWorker(model));
-    this.#workers.set(model, worker);
+    const worker = this.workers.get(model) ?? (await startWorker(model));
+    this.workers.set(model, worker);
 
     const hiddenObjects = hiddenLines.flatMap(({ glyphs }) => glyphs.map(({ run }) => run.textObject));
     const bitmap = renderPageWithout(page, IMAGE_BOUNDS, hiddenObjects);
@@ -50,7 +50,7 @@ export class OcrEngine {
   }
 
   async close(): Promise<void> {
-    for (const worker of this.#workers.values()) await worker.terminate();
+    for (const worker of this.workers.values()) await worker.terminate();
   }
 }
 
