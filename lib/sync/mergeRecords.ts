@@ -1,0 +1,49 @@
+import type { SqlConnection } from '@/lib/database/sqlConnection';
+
+import { findLocalRecords, NEVER_SYNCED, saveRecords, type LocalRecord } from './recordRepository';
+import { getRecordKey, serializeRecord, type SyncRecord } from './syncRecord';
+
+/** The later version wins. Content breaks a tie, so that every device chooses the same version. */
+function isLaterVersion(record: SyncRecord, otherRecord: SyncRecord): boolean {
+  if (record.updatedAt !== otherRecord.updatedAt) return record.updatedAt > otherRecord.updatedAt;
+  return serializeRecord(record) > serializeRecord(otherRecord);
+}
+
+function selectLatestVersion(local: LocalRecord | undefined, remote: SyncRecord): LocalRecord {
+  return local && isLaterVersion(local, remote)
+    ? { ...local, syncedUpdatedAt: NEVER_SYNCED }
+    : { ...remote, syncedUpdatedAt: remote.updatedAt };
+}
+
+/** If two devices edited a note without seeing each other's edit, returns the earlier text as a separate note. */
+function createConflictCopy(local: LocalRecord | undefined, remote: SyncRecord): LocalRecord | null {
+  if (local?.type !== 'notes' || remote.type !== 'notes' || local.updatedAt === local.syncedUpdatedAt) return null;
+  const [earlier, later] = isLaterVersion(local, remote) ? [remote, local] : [local, remote];
+  if (earlier.deleted || earlier.text === later.text) return null;
+
+  // After a lost push response or a server restore, both versions look changed although one derives from the other.
+  const [revisionId = ''] = earlier.revisionIds.split(' ');
+  if (later.revisionIds.includes(revisionId)) return null;
+
+  // The revision id replaces the UUID's last group, so every device that finds this conflict creates the same copy.
+  const id = earlier.id.slice(0, -revisionId.length) + revisionId;
+  return { ...earlier, id, syncedUpdatedAt: NEVER_SYNCED };
+}
+
+async function pairWithLocalVersions<Version extends SyncRecord>(transaction: SqlConnection, records: Version[]) {
+  const localRecords = await findLocalRecords(transaction, records);
+  const localRecordsByKey = new Map(localRecords.map((record) => [getRecordKey(record), record]));
+  return records.map((record) => ({ record, local: localRecordsByKey.get(getRecordKey(record)) }));
+}
+
+/** Merges pulled records into the user database. Whatever the store lacks afterwards is pending. */
+export async function mergeRecords(transaction: SqlConnection, remoteRecords: SyncRecord[]): Promise<void> {
+  const pairs = await pairWithLocalVersions(transaction, remoteRecords);
+  const latestVersions = pairs.map(({ local, record }) => selectLatestVersion(local, record));
+  await saveRecords(transaction, latestVersions);
+
+  const copies = pairs.flatMap(({ local, record }) => createConflictCopy(local, record) ?? []);
+  const copyPairs = await pairWithLocalVersions(transaction, copies);
+  const newCopies = copyPairs.filter(({ local }) => !local).map(({ record }) => record);
+  await saveRecords(transaction, newCopies);
+}

@@ -1,0 +1,117 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import type { CoreServices } from '@/lib/coreServices';
+import type { ReadonlyStore } from '@/lib/platform/readonlyStore';
+
+import { getCheckpoint } from './checkpointRepository';
+import { formatLinkCode } from './linkCode';
+import { runSync } from './runSync';
+import { createServerSyncStore } from './serverSyncStore';
+import {
+  endEnrollmentAfterErase,
+  enrollDevice,
+  enrollWithAccountKey,
+  enrollWithKey,
+  requireEnrolledKey,
+} from './syncEnrollment';
+import { startSyncScheduler } from './syncScheduler';
+import type { SyncState, SyncStatus } from './syncStatus';
+import { isRefusal } from './syncStore';
+
+/** A command overtakes a queued sync, which would otherwise run with the previous setting or key. */
+const COMMAND_PRIORITY = 1;
+
+/** Each command resolves with the status after the sync that follows it, and rejects only if its own step fails. */
+export interface SyncService {
+  state: ReadonlyStore<SyncState>;
+  syncNow(): Promise<SyncStatus>;
+  enableSync(): Promise<SyncStatus>;
+  /** Keeps the records on this device and on the server. */
+  disableSync(): Promise<SyncStatus>;
+  /** Ends a pause by merging this device's records with those of the account's current key. */
+  acceptAccountKey(): Promise<SyncStatus>;
+  linkDevice(syncKey: Uint8Array): Promise<SyncStatus>;
+  /** Deletes the server's copy and turns sync off. */
+  eraseSyncedData(): Promise<SyncStatus>;
+  getLinkCode(): Promise<string>;
+  stop(): Promise<void>;
+}
+
+export function startSyncService(services: CoreServices, createSyncStore = createServerSyncStore): SyncService {
+  const { logger, settings, userDatabase } = services;
+  const state = createStore<SyncState>(() => ({ status: 'off', lastSyncedAt: null }));
+  const scheduler = startSyncScheduler(services, syncNow);
+  const mutex = new Mutex();
+  let requestController = new AbortController();
+  let queuedSync: Promise<SyncStatus> | null = null;
+  let isStopped = false;
+
+  /** Runs `operation` after those before it, with a controller that aborts its requests. */
+  function runExclusively<Result>(operation: () => Promise<Result>, priority?: number): Promise<Result> {
+    return mutex.runExclusive(() => {
+      if (!isStopped) requestController = new AbortController();
+      return operation();
+    }, priority);
+  }
+
+  function connectStore(syncKey: Uint8Array) {
+    return createSyncStore(services, syncKey, requestController.signal);
+  }
+
+  async function syncAndUpdateState(): Promise<void> {
+    try {
+      const status = await runSync(services, (syncKey) => {
+        state.setState({ status: 'syncing' });
+        return connectStore(syncKey);
+      });
+      state.setState({ status, lastSyncedAt: (await getCheckpoint(userDatabase)).lastSyncedAt });
+      scheduler.resetBackoff();
+    } catch (error) {
+      if (requestController.signal.aborted) return;
+      logger.warn('Sync failed', error);
+      state.setState({ status: settings.getState().syncEnabled ? 'failed' : 'off' });
+      scheduler.scheduleRetry(isRefusal(error, 'rate-limited') ? error.retryAfterMs : 0);
+    }
+  }
+
+  /** Calls made during a sync share the one that follows it. */
+  function syncNow(): Promise<SyncStatus> {
+    queuedSync ??= runExclusively(async () => {
+      queuedSync = null;
+      if (!isStopped) await syncAndUpdateState();
+      return state.getState().status;
+    });
+    return queuedSync;
+  }
+
+  /** Interrupts the running sync, so that `command` does not wait for the network. */
+  async function runCommand(command: () => Promise<void>): Promise<SyncStatus> {
+    requestController.abort();
+    const [, status] = await Promise.all([runExclusively(command, COMMAND_PRIORITY), syncNow()]);
+    return status;
+  }
+
+  void syncNow();
+
+  return {
+    state,
+    syncNow,
+    enableSync: () => runCommand(() => enrollDevice(services)),
+    disableSync: () => runCommand(() => settings.updateSettings({ syncEnabled: false })),
+    acceptAccountKey: () => runCommand(() => enrollWithAccountKey(services)),
+    linkDevice: (syncKey) => runCommand(() => enrollWithKey(services, syncKey)),
+    eraseSyncedData: () =>
+      runCommand(async () => {
+        await connectStore(await requireEnrolledKey(services)).erase();
+        await endEnrollmentAfterErase(services);
+      }),
+    getLinkCode: async () => formatLinkCode(await requireEnrolledKey(services)),
+    async stop() {
+      isStopped = true;
+      scheduler.stop();
+      requestController.abort();
+      await mutex.waitForUnlock();
+    },
+  };
+}
