@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/useServices';
 import type { Book } from '@/lib/catalog/book';
@@ -10,23 +10,20 @@ export function useBook(id: string): UseQueryResult<Book | null> {
   return useQuery({ queryKey: ['catalog', 'book', id], queryFn: () => getBook(libraryDatabase, id) });
 }
 
-/** The published books among `ids`, in that order. When `ids` changes, the previous data stays until the next loads. */
-export function useBooks(ids: string[]): UseQueryResult<Book[]> {
+/**
+ * The published books among `ids`, in that order. The query is pending while `ids` is undefined, and keeps its
+ * previous data while it loads changed `ids`.
+ */
+export function useBooks(ids: string[] | undefined): UseQueryResult<Book[]> {
   const { libraryDatabase } = useServices();
   return useQuery({
     queryKey: ['catalog', 'books', ids],
-    queryFn: () => getBooks(libraryDatabase, ids),
+    queryFn: ids ? () => getBooks(libraryDatabase, ids) : skipToken,
     placeholderData: keepPreviousData,
   });
 }
 
-/** The published books, most recently added first. */
-export function useBookList(limit?: number): UseQueryResult<Book[]> {
+export function useNewestBooks(limit: number): UseQueryResult<Book[]> {
   const { libraryDatabase } = useServices();
-  return useQuery({
-    queryKey: ['catalog', 'list', limit],
-    queryFn: () => listBooks(libraryDatabase, limit),
-    // A new book shifts every index, so comparing the old and new lists would find nothing to share.
-    structuralSharing: false,
-  });
+  return useQuery({ queryKey: ['catalog', 'newest', limit], queryFn: () => listBooks(libraryDatabase, limit) });
 }

@@ -30,6 +30,7 @@ export function useCatalogRefresh() {
 
   return {
     startRefresh: () => refetch({ cancelRefetch: false }),
+    isFetching,
     hasFailed: isError && !isFetching,
     refreshedAt: dataUpdatedAt,
   };

@@ -7,7 +7,7 @@ const BOOK_LANGUAGES = ['cop', 'ar', 'en', 'de', 'fr', 'it', 'nl', 'other'] as c
 /** An id becomes part of file names and routes. */
 const ID_PATTERN = /^[a-z0-9][\w-]{0,63}$/i;
 /** Under `/v1/`, with no `.` or `..` segment, plain or percent-encoded, that would lead out of it. */
-const PATH_PATTERN = /^\/v1(\/(?!(\.|%2e){1,2}(\/|$))[^\s/\\?#]+)+$/i;
+const PATH_PATTERN = /^\/v1(\/(?!(\.|%2[eE]){1,2}(\/|$))[^\s/\\?#]+)+$/;
 const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}(T.+)?$/;
 
 const pathSchema = string().matches(PATH_PATTERN, '${path} must be a URL path under /v1/');

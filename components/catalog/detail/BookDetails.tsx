@@ -1,0 +1,66 @@
+import BookX from 'lucide-react-native/icons/book-x';
+import SearchSlash from 'lucide-react-native/icons/search-slash';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BookAnnotations } from '@/components/annotations/BookAnnotations';
+import { BookActions } from '@/components/downloads/BookActions';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenScrollView } from '@/components/ui/Screen';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
+import { useReadingStates } from '@/hooks/reading/useReadingStates';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import type { Book } from '@/lib/catalog/book';
+import { isInProgress } from '@/lib/catalog/homeShelves';
+
+import { BookCover } from '../BookCover';
+import { ReadingProgress } from '../ReadingProgress';
+import { BookFacts } from './BookFacts';
+import { BookHeading } from './BookHeading';
+
+export const COVER_WIDTH = 144;
+const MAX_WIDE_COVER_WIDTH = 300;
+
+/** The cover above the details on a phone, and beside them on a tablet. */
+export function BookDetails({ book, isUnpublished }: { book: Book; isUnpublished: boolean }) {
+  const { t } = useTranslation(['catalog', 'common']);
+  const { width, isWide } = useWindowLayout();
+  const readingState = useReadingStates().data?.find(({ bookId }) => bookId === book.id);
+
+  return (
+    <ScreenScrollView contentContainerStyle={isWide && styles.twoColumns}>
+      <View style={styles.cover}>
+        <BookCover book={book} width={isWide ? Math.min(Math.round(width / 4), MAX_WIDE_COVER_WIDTH) : COVER_WIDTH} />
+      </View>
+      <View style={[styles.details, isWide && styles.fill]}>
+        <BookHeading book={book} />
+        <BookFacts book={book} />
+        {isUnpublished && (
+          <Notice icon={BookX} title={t('common:bookUnavailable')} message={t('detail.unpublishedDownloadMessage')} />
+        )}
+        {readingState && isInProgress(readingState) && <ReadingProgress state={readingState} />}
+        <BookActions book={book} />
+        {book.isSearchable === false && (
+          <Notice
+            icon={SearchSlash}
+            title={t('detail.notSearchableTitle')}
+            message={t('detail.notSearchableMessage')}
+          />
+        )}
+        <BookAnnotations book={book} />
+      </View>
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  twoColumns: {
+    flexDirection: 'row',
+    gap: 2 * SPACING.xxl,
+    maxWidth: MAX_WIDE_COVER_WIDTH + MAX_CONTENT_WIDTH,
+    paddingTop: 2 * SPACING.xl,
+  },
+  cover: { alignItems: 'center', paddingVertical: SPACING.xs },
+  details: { gap: SPACING.lg },
+  fill: { flex: 1 },
+});

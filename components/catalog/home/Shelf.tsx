@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import { useGridLayout } from '@/hooks/catalog/useGridLayout';
+import { useLocale } from '@/hooks/useLocale';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import type { Book } from '@/lib/catalog/book';
+
+import { BookTile } from '../BookTile';
+
+/** How much of the next item shows at the edge of a shelf, as a sign that it scrolls. */
+export const NEXT_ITEM_VISIBLE_WIDTH = 24;
+
+interface ShelfProps {
+  /** The shelf returns to its start when this changes, so that the book just read is in view. */
+  firstBookId: string | undefined;
+  children: ReactNode;
+}
+
+/** A short row that scrolls to the screen's edges. A horizontal FlatList would miscalculate right-to-left offsets. */
+export function Shelf({ firstBookId, children }: ShelfProps) {
+  const { direction } = useLocale();
+  const { gutter } = useWindowLayout();
+  const { gap } = useGridLayout();
+
+  return (
+    <ScrollView
+      key={`${direction}:${firstBookId}`}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={{ marginHorizontal: -gutter }}
+      contentContainerStyle={[styles.content, { gap, paddingHorizontal: gutter }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function BookShelf({ books }: { books: Book[] }) {
+  const { columnCount, tileWidth } = useGridLayout();
+  const width = tileWidth - Math.round(NEXT_ITEM_VISIBLE_WIDTH / columnCount);
+
+  return (
+    <Shelf firstBookId={books[0]?.id}>
+      {books.map((book) => (
+        <BookTile key={book.id} book={book} width={width} isHorizontal={columnCount === 1} />
+      ))}
+    </Shelf>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Leaves room for the shadows of covers and cards.
+  content: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});
