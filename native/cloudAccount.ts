@@ -11,8 +11,9 @@ const SECRET_NAME = 'app.pijom.reader.syncKey';
 const KEYCHAIN_ITEM = { service: SECRET_NAME, cloudSync: true };
 
 function createICloudAccount(): CloudAccount {
+  const iCloud = new CloudStorage();
   return {
-    isAvailable: () => CloudStorage.isCloudAvailable(),
+    isAvailable: () => iCloud.isCloudAvailable(),
     async readSecret() {
       const credentials = await getGenericPassword(KEYCHAIN_ITEM);
       return credentials === false ? null : credentials.password;
@@ -21,8 +22,8 @@ function createICloudAccount(): CloudAccount {
       await setGenericPassword(SECRET_NAME, secret, { ...KEYCHAIN_ITEM, accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK });
     },
     subscribe(listener) {
-      CloudStorage.subscribeToCloudAvailability(listener);
-      return () => CloudStorage.unsubscribeFromCloudAvailability(listener);
+      iCloud.subscribeToCloudAvailability(listener);
+      return () => iCloud.unsubscribeFromCloudAvailability(listener);
     },
   };
 }

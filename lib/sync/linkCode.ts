@@ -21,9 +21,15 @@ function computeChecksum(syncKey: Uint8Array): Uint8Array {
   return sha256(syncKey).subarray(0, CHECKSUM_BYTES);
 }
 
+function groupCharacters(characters: string): string {
+  return characters.replace(/.{4}(?=.)/g, '$& ');
+}
+
+export const MASKED_LINK_CODE = groupCharacters('•'.repeat(LINK_CODE_LENGTH));
+
 /** Returns the key and its checksum in space-separated groups of four characters. */
 export function formatLinkCode(syncKey: Uint8Array): string {
-  return base32crockford.encode(concatBytes(syncKey, computeChecksum(syncKey))).replace(/.{4}(?=.)/g, '$& ');
+  return groupCharacters(base32crockford.encode(concatBytes(syncKey, computeChecksum(syncKey))));
 }
 
 /** Ignores case, separators and the script of the digits. */

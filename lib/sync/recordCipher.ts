@@ -40,7 +40,7 @@ export function createRecordCipher(
 ): RecordCipher {
   const encryptionKey = deriveKey(syncKey, 'encryption');
   const recordIdKey = deriveKey(syncKey, 'record-id');
-  const createAead = managedNonce(xchacha20poly1305, getRandomBytes);
+  const createAead = managedNonce(xchacha20poly1305, () => getRandomBytes(xchacha20poly1305.nonceLength));
 
   /** The associated data keeps the server from moving a ciphertext to another id or time. */
   function createBoundAead(id: string, updatedAt: number) {

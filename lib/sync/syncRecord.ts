@@ -1,5 +1,7 @@
 import { number, object, string, type InferType } from 'yup';
 
+import { labelSchema, noteTextSchema } from '@/lib/annotations/annotation';
+
 /** Each type is the name of a table in the user database. Books come first, so that no note arrives without one. */
 export const RECORD_TYPES = ['annotatedBooks', 'notes', 'bookmarks', 'favorites', 'readingStates'] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];
@@ -30,10 +32,10 @@ const RECORD_SCHEMAS = {
   }),
   notes: createBaseSchema('notes').shape({
     ...annotationShape,
-    text: string().defined(),
+    text: noteTextSchema,
     revisionIds: string().required(),
   }),
-  bookmarks: createBaseSchema('bookmarks').shape({ ...annotationShape, label: string().nullable().defined() }),
+  bookmarks: createBaseSchema('bookmarks').shape({ ...annotationShape, label: labelSchema.nullable() }),
   favorites: createBaseSchema('favorites').shape({ bookId: idSchema, addedAt: timeSchema, deleted: flagSchema }),
   readingStates: createBaseSchema('readingStates').shape({
     bookId: idSchema,

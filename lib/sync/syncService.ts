@@ -40,7 +40,8 @@ export interface SyncService {
 
 export function startSyncService(services: CoreServices, createSyncStore = createServerSyncStore): SyncService {
   const { logger, settings, userDatabase } = services;
-  const state = createStore<SyncState>(() => ({ status: 'off', lastSyncedAt: null }));
+  const initialStatus = settings.getState().syncEnabled ? 'syncing' : 'off';
+  const state = createStore<SyncState>(() => ({ status: initialStatus, lastSyncedAt: null }));
   const scheduler = startSyncScheduler(services, syncNow);
   const mutex = new Mutex();
   let requestController = new AbortController();

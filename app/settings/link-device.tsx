@@ -1,0 +1,1 @@
+export { LinkDeviceScreen as default } from '@/components/sync/LinkDeviceScreen';

@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useServices } from '@/hooks/useServices';
+import { convertDigits } from '@/lib/i18n/digits';
+import { parseLinkCode, type LinkCodeProblem } from '@/lib/sync/linkCode';
+
+export type LinkCodeFormState = ReturnType<typeof useLinkCodeForm>;
+
+export function useLinkCodeForm(onLinked: () => void) {
+  const { clipboard, sync } = useServices();
+  const [code, setCode] = useState('');
+  const [problem, setProblem] = useState<LinkCodeProblem | null>(null);
+  const linkMutation = useMutation({ mutationFn: sync.linkDevice });
+  const pasteMutation = useMutation({ mutationFn: () => clipboard.readText(), onSuccess: changeCode });
+
+  function changeCode(text: string) {
+    // Groups of Arabic-Indic digits would be displayed from right to left.
+    setCode(convertDigits(text, 'western'));
+    setProblem(null);
+  }
+
+  function submitCode() {
+    const result = parseLinkCode(code);
+    if ('problem' in result) setProblem(result.problem);
+    else linkMutation.mutate(result.syncKey, { onSuccess: onLinked });
+  }
+
+  return {
+    code,
+    problem,
+    isLinking: linkMutation.isPending,
+    changeCode,
+    pasteCode: () => pasteMutation.mutate(),
+    submitCode,
+  };
+}

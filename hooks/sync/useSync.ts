@@ -1,0 +1,27 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+import type { SyncState, SyncStatus } from '@/lib/sync/syncStatus';
+
+export function useSyncState(): SyncState {
+  return useStore(useServices().sync.state);
+}
+
+/** Runs a command of the sync service, then shows and announces the resulting status. */
+export function useSyncCommand(commandName: 'syncNow' | 'enableSync' | 'acceptAccountKey' | 'eraseSyncedData') {
+  const { t } = useTranslation('sync');
+  const { sync, logger } = useServices();
+  const showToast = useToast();
+
+  return useMutation({
+    mutationFn: () => sync[commandName](),
+    onSuccess: (status: SyncStatus) => showToast({ message: t(`status.${status}`) }),
+    onError(error) {
+      logger.warn(`Sync command ${commandName} failed`, error);
+      showToast({ message: commandName === 'eraseSyncedData' ? t('erase.failed') : t('accountUnreachable') });
+    },
+  });
+}
