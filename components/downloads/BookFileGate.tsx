@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+
+import { useBook } from '@/hooks/catalog/useBooks';
+import { useOpenFile } from '@/hooks/downloads/useOpenFile';
+import { useQueueSelector } from '@/hooks/downloads/useQueue';
+import { useServices } from '@/hooks/useServices';
+import type { Book } from '@/lib/catalog/book';
+import type { BookFile } from '@/lib/downloads/bookFile';
+import { getLocalBook, type LocalBook } from '@/lib/downloads/localBook';
+import { useNetworkState } from '@/hooks/useNetworkState';
+
+import { FailedState } from './gate/FailedState';
+import { FetchingState } from './gate/FetchingState';
+import { GateScreen } from './gate/GateScreen';
+import { NotDownloadedState } from './gate/NotDownloadedState';
+import { UnavailableState } from './gate/UnavailableState';
+import { UnreadableState } from './gate/UnreadableState';
+
+export interface OpenBookFile extends LocalBook {
+  /** Call it when the viewer rejects the PDF. */
+  reportUnreadable: () => void;
+}
+
+type RenderFile = (file: OpenBookFile) => ReactNode;
+
+function TransferState({ file }: { file: BookFile }) {
+  const { isConnected } = useNetworkState();
+
+  if (!isConnected) return <NotDownloadedState file={file} />;
+  if (file.errorCode) return <FailedState bookId={file.book.id} errorCode={file.errorCode} />;
+  return <FetchingState file={file} />;
+}
+
+function OpenFileGate({ book, children }: { book: Book; children: RenderFile }) {
+  const { fileStore } = useServices();
+  const file = useOpenFile(book);
+  const [unreadableFileId, setUnreadableFileId] = useState<string | null>(null);
+
+  if (!file) return <GateScreen />;
+  const isUnreadable = file.id === unreadableFileId;
+  if (file.status === 'done' && !isUnreadable) {
+    return children({ ...getLocalBook(fileStore, file), reportUnreadable: () => setUnreadableFileId(file.id) });
+  }
+  return <GateScreen>{isUnreadable ? <UnreadableState bookId={book.id} /> : <TransferState file={file} />}</GateScreen>;
+}
+
+/** Holds a book's file open, fetching it first if necessary, and renders `children` once it can be read. */
+export function BookFileGate({ bookId, children }: { bookId: string; children: RenderFile }) {
+  const { data: publishedBook, isPending } = useBook(bookId);
+  const storedBook = useQueueSelector(
+    ({ files }) => files.find((file) => file.book.id === bookId && file.status === 'done')?.book,
+  );
+  const book = publishedBook ?? storedBook;
+
+  if (isPending) return <GateScreen />;
+  if (book) return <OpenFileGate book={book}>{children}</OpenFileGate>;
+  return (
+    <GateScreen>
+      <UnavailableState />
+    </GateScreen>
+  );
+}

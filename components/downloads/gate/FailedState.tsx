@@ -1,0 +1,27 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useQueueCommand } from '@/hooks/downloads/useQueue';
+import type { TransferErrorCode } from '@/lib/downloads/transfer/transferError';
+
+import { openDownloads } from '../openDownloads';
+
+export function FailedState({ bookId, errorCode }: { bookId: string; errorCode: TransferErrorCode }) {
+  const { t } = useTranslation(['downloads', 'common']);
+  const sendCommand = useQueueCommand();
+  const isDiskFull = errorCode === 'notEnoughStorage';
+
+  return (
+    <EmptyState
+      icon={isDiskFull ? HardDrive : CloudAlert}
+      title={t(`error.${errorCode}`)}
+      message={t(`remedy.${errorCode}`)}
+    >
+      <Button label={t('common:actions.retry')} onPress={() => sendCommand({ type: 'resume', bookId })} />
+      {isDiskFull && <Button label={t('shortage.manage')} variant="outline" onPress={openDownloads} />}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,25 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+
+import { navigateBack } from '@/components/navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { isQueuedDownload, type BookFile } from '@/lib/downloads/bookFile';
+
+import { DownloadButton } from '../DownloadButton';
+
+export function NotDownloadedState({ file }: { file: BookFile }) {
+  const { t } = useTranslation(['downloads', 'common']);
+  const isQueued = isQueuedDownload(file);
+
+  return (
+    <EmptyState
+      icon={CloudOff}
+      title={t('gate.notDownloadedTitle')}
+      message={isQueued ? t('gate.queuedMessage') : t('gate.notDownloadedMessage')}
+    >
+      <Button label={t('common:actions.back')} onPress={navigateBack} />
+      {!isQueued && <DownloadButton books={[file.book]} label={t('actions.downloadWhenOnline')} variant="outline" />}
+    </EmptyState>
+  );
+}

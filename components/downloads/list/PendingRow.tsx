@@ -1,0 +1,18 @@
+import { BookRow } from '@/components/catalog/BookRow';
+import { openBookDetail } from '@/components/navigation/routes';
+import { usePendingDownload } from '@/hooks/downloads/useQueue';
+
+import { DownloadControls } from '../DownloadControls';
+import { DownloadProgress } from '../DownloadProgress';
+
+/** Subscribes to its own download, so progress renders no other row. */
+export function PendingRow({ bookId }: { bookId: string }) {
+  const file = usePendingDownload(bookId);
+  if (!file) return null;
+
+  return (
+    <BookRow book={file.book} onPress={() => openBookDetail(bookId)} trailing={<DownloadControls file={file} />}>
+      <DownloadProgress file={file} />
+    </BookRow>
+  );
+}

@@ -1,0 +1,5 @@
+import { openTab } from '@/components/navigation/routes';
+
+export function openDownloads(): void {
+  openTab('/my-books', { segment: 'downloaded' });
+}

@@ -1,0 +1,24 @@
+import type { Book } from '@/lib/catalog/book';
+
+import type { BookFile } from './bookFile';
+import { getPdfName, getStoredCoverName, getStoredThumbnailNames } from './fileNames';
+import type { FileStore } from './fileStore';
+
+/** A complete book on this device, which can be shown with no request. */
+export interface LocalBook {
+  /** The manifest entry of the stored version. */
+  book: Book;
+  pdfUri: string;
+  coverUri: string | undefined;
+  thumbnailSheetUris: string[];
+}
+
+export function getLocalBook({ getUri }: FileStore, file: BookFile): LocalBook {
+  const coverName = getStoredCoverName(file);
+  return {
+    book: file.book,
+    pdfUri: getUri(getPdfName(file)),
+    coverUri: coverName && getUri(coverName),
+    thumbnailSheetUris: getStoredThumbnailNames(file).map(getUri),
+  };
+}

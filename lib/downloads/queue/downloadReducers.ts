@@ -1,0 +1,49 @@
+import type { Book } from '@/lib/catalog/book';
+
+import { createBookFile, hasSamePdf, isOpen, isPendingDownload, isQueuedDownload, type BookFile } from '../bookFile';
+import { appendFile, REQUEUED, updateFiles } from './fileList';
+
+/** An undefined `bookId` matches every book. */
+function matchesBook(file: BookFile, bookId: string | undefined): boolean {
+  return bookId === undefined || file.book.id === bookId;
+}
+
+/** Drops the selected files. One that is open moves to the cache instead. */
+function discardFiles(files: BookFile[], isSelected: (file: BookFile) => boolean): BookFile[] {
+  const remainingFiles = files.filter((file) => isOpen(file) || !isSelected(file));
+  return updateFiles(remainingFiles, isSelected, { isDownload: false });
+}
+
+/** A cached file of the same version becomes the download, with the bytes that it has. */
+function addDownload(files: BookFile[], book: Book, createId: () => string): BookFile[] {
+  const file = files.find((candidate) => hasSamePdf(candidate.book, book)) ?? createBookFile(createId(), book);
+  if (file.isDownload) return resumeDownloads(files, book.id);
+  return appendFile(files, { ...file, ...(file.status !== 'done' && REQUEUED), isDownload: true });
+}
+
+export function addDownloads(files: BookFile[], books: Book[], createId: () => string): BookFile[] {
+  return books.reduce((result, book) => addDownload(result, book, createId), files);
+}
+
+export function pauseDownloads(files: BookFile[], bookId?: string): BookFile[] {
+  return updateFiles(files, (file) => isQueuedDownload(file) && matchesBook(file, bookId), { status: 'paused' });
+}
+
+/** Retries failed transfers too. */
+export function resumeDownloads(files: BookFile[], bookId?: string): BookFile[] {
+  const isStopped = (file: BookFile) => file.status === 'paused' || file.status === 'failed';
+  return updateFiles(files, (file) => isStopped(file) && matchesBook(file, bookId), REQUEUED);
+}
+
+/** Leaves the installed version, if the download is an update. */
+export function cancelDownload(files: BookFile[], bookId: string): BookFile[] {
+  return discardFiles(files, (file) => isPendingDownload(file) && matchesBook(file, bookId));
+}
+
+export function removeFiles(files: BookFile[], bookId?: string): BookFile[] {
+  return discardFiles(files, (file) => matchesBook(file, bookId));
+}
+
+export function clearCache(files: BookFile[]): BookFile[] {
+  return discardFiles(files, (file) => !file.isDownload);
+}

@@ -1,0 +1,35 @@
+import { isInstalled, isOpen, type BookFile } from '../bookFile';
+import { getCacheBytes, MAX_CACHE_BYTES } from '../storageRules';
+import { updateFiles } from './fileList';
+
+function isEvictable(file: BookFile): boolean {
+  return !file.isDownload && !isOpen(file);
+}
+
+/** When an update is done, the version that it replaces moves to the cache. */
+function uninstallReplacedVersions(files: BookFile[]): BookFile[] {
+  const latestByBookId = new Map(files.filter(isInstalled).map((file) => [file.book.id, file]));
+  const isReplaced = (file: BookFile) => isInstalled(file) && latestByBookId.get(file.book.id) !== file;
+  return updateFiles(files, isReplaced, { isDownload: false });
+}
+
+/** Drops a cached version of a book that has another version downloaded or open. */
+function evictOutdatedVersions(files: BookFile[]): BookFile[] {
+  const retainedBookIds = new Set(files.filter((file) => !isEvictable(file)).map((file) => file.book.id));
+  return files.filter((file) => !(isEvictable(file) && retainedBookIds.has(file.book.id)));
+}
+
+function evictLeastRecentlyUsed(files: BookFile[]): BookFile[] {
+  const remainingFiles: BookFile[] = [];
+  let cacheBytes = getCacheBytes(files);
+  for (const file of files) {
+    if (cacheBytes > MAX_CACHE_BYTES && isEvictable(file)) cacheBytes -= file.storedBytes;
+    else remainingFiles.push(file);
+  }
+  return remainingFiles;
+}
+
+/** Drops the files that are no longer needed. An open file is never one of them. */
+export function pruneFiles(files: BookFile[]): BookFile[] {
+  return evictLeastRecentlyUsed(evictOutdatedVersions(uninstallReplacedVersions(files)));
+}
