@@ -1,0 +1,77 @@
+import { listFavoriteBookIds } from '@/lib/annotations/favoriteRepository';
+import type { Book } from '@/lib/catalog/book';
+import { listBooks } from '@/lib/catalog/catalogRepository';
+import type { CoreServices } from '@/lib/coreServices';
+import { hasSamePdf } from '@/lib/downloads/bookFile';
+import { listInstalledBooks } from '@/lib/downloads/installedBookRepository';
+import { listReadingStates } from '@/lib/reading/readingStateRepository';
+
+import type { IndexEntry } from './indexRepository';
+
+/** A book that belongs in the index, in the edition that the Reader opens. */
+export interface IndexTarget {
+  book: Book;
+  isDownloaded: boolean;
+  /** False for a download that the catalog has updated or unpublished. */
+  isPublishedEdition: boolean;
+}
+
+interface IndexChanges {
+  /** Books whose entry is unneeded or has the page numbers of another edition. */
+  obsoleteBookIds: string[];
+  /** Books that can be searched, including those whose text is about to be replaced. */
+  indexedBookIds: Set<string>;
+  pendingTargets: IndexTarget[];
+}
+
+function matchesEdition({ bookId, version, sha256 }: IndexEntry, book: Book): boolean {
+  return hasSamePdf({ id: bookId, version, sha256: sha256 ?? undefined }, book);
+}
+
+function createDownloadedTarget(installedBook: Book, publishedBook?: Book): IndexTarget {
+  const isPublishedEdition = publishedBook !== undefined && hasSamePdf(installedBook, publishedBook);
+  // For the same PDF, the catalog may have better text than it had at the time of the download.
+  return { book: isPublishedEdition ? publishedBook : installedBook, isDownloaded: true, isPublishedEdition };
+}
+
+/** Returns the searchable books in indexing order: downloads, then opened books and favorites, then the newest. */
+export async function loadIndexTargets({
+  libraryDatabase,
+  userDatabase,
+}: Pick<CoreServices, 'libraryDatabase' | 'userDatabase'>): Promise<IndexTarget[]> {
+  const [installedBooks, publishedBooks, readingStates, favoriteIds] = await Promise.all([
+    listInstalledBooks(libraryDatabase),
+    listBooks(libraryDatabase),
+    listReadingStates(userDatabase),
+    listFavoriteBookIds(userDatabase),
+  ]);
+  const publishedById = new Map(publishedBooks.map((book) => [book.id, book]));
+  const targetsById = new Map(
+    installedBooks.map((book) => [book.id, createDownloadedTarget(book, publishedById.get(book.id))]),
+  );
+
+  for (const bookId of [...readingStates.map((state) => state.bookId), ...favoriteIds, ...publishedById.keys()]) {
+    const book = publishedById.get(bookId);
+    if (!book || targetsById.has(bookId)) continue;
+    targetsById.set(bookId, { book, isDownloaded: false, isPublishedEdition: true });
+  }
+  return [...targetsById.values()].filter(({ book }) => book.isSearchable !== false);
+}
+
+/** Compares the index's `entries` with `targets`. `pendingTargets` keeps the order of `targets`. */
+export function findIndexChanges(targets: IndexTarget[], entries: IndexEntry[]): IndexChanges {
+  const entriesById = new Map(entries.map((entry) => [entry.bookId, entry]));
+  const indexedBookIds = new Set<string>();
+  const pendingTargets: IndexTarget[] = [];
+
+  for (const target of targets) {
+    const { book, isPublishedEdition } = target;
+    const entry = entriesById.get(book.id);
+    const isIndexed = entry !== undefined && matchesEdition(entry, book);
+    if (isIndexed) indexedBookIds.add(book.id);
+    // The entry of an edition that left the catalog may hold later text than its download names.
+    if (!isIndexed || (isPublishedEdition && entry.textPath !== book.textPath)) pendingTargets.push(target);
+  }
+  const obsoleteBookIds = [...entriesById.keys()].filter((bookId) => !indexedBookIds.has(bookId));
+  return { obsoleteBookIds, indexedBookIds, pendingTargets };
+}
