@@ -12,3 +12,9 @@ export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   return useMutation({ mutationFn: useServices().settings.updateSettings }).mutate;
 }
+
+/** Returns the `value` and `onChange` props of a control for one setting. */
+export function useSettingControl<Key extends keyof Settings>(key: Key) {
+  const updateSettings = useUpdateSettings();
+  return { value: useSetting(key), onChange: (value: Settings[Key]) => updateSettings({ [key]: value }) };
+}

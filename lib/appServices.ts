@@ -1,12 +1,26 @@
 import { createCoreServices, type CoreServices } from '@/lib/coreServices';
+import { startDownloadService, type DownloadService } from '@/lib/downloads/downloadService';
 import type { PlatformServices } from '@/lib/platform/platformServices';
+import { startSyncService, type SyncService } from '@/lib/sync/syncService';
 
 /** The core services plus the long-running services of each feature. */
 export interface AppServices extends CoreServices {
+  downloads: DownloadService;
+  sync: SyncService;
   stopServices(): Promise<void>;
 }
 
 export async function startAppServices(platform: PlatformServices): Promise<AppServices> {
   const core = await createCoreServices(platform);
-  return { ...core, async stopServices() {} };
+  const downloads = await startDownloadService(core);
+  const sync = startSyncService(core);
+
+  return {
+    ...core,
+    downloads,
+    sync,
+    async stopServices() {
+      await Promise.all([downloads.stopService(), sync.stop()]);
+    },
+  };
 }

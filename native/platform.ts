@@ -4,12 +4,19 @@ import { randomUUID } from 'expo-crypto';
 
 import type { PlatformServices } from '@/lib/platform/platformServices';
 
+import { createBackgroundTask } from './backgroundTask';
+import { clipboard } from './clipboard';
+import { createCloudAccount } from './cloudAccount';
 import { openDatabase } from './database';
 import { DirectionView } from './DirectionView';
+import { createFileStore } from './fileStore';
 import { playHapticFeedback } from './haptics';
 import { createLifecycleStore } from './lifecycle';
 import { createNetworkStore } from './network';
+import { getRandomBytes } from './randomBytes';
+import { createReaderPlatform } from './readerPlatform';
 import { getServerUrl } from './serverUrl';
+import { sharing } from './sharing';
 
 export function createNativePlatform(): PlatformServices {
   return {
@@ -22,6 +29,13 @@ export function createNativePlatform(): PlatformServices {
     lifecycle: createLifecycleStore(),
     createUuid: randomUUID,
     playHapticFeedback,
+    getRandomBytes,
+    cloudAccount: createCloudAccount(),
+    clipboard,
+    fileStore: createFileStore(),
+    sharing,
+    backgroundTask: createBackgroundTask(),
+    ...createReaderPlatform(),
     DirectionView,
   };
 }

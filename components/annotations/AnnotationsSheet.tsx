@@ -1,4 +1,4 @@
-import BookMarked from 'lucide-react-native/icons/book-marked';
+import BookBookmark from 'lucide-react-native/icons/book-bookmark';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,7 @@ export function AnnotationsSheet({ book, currentPage, onSelectPage, onClose }: A
         getItemKey={(annotation) => annotation.id}
         renderItem={(annotation) => <AnnotationRow book={book} annotation={annotation} onSelectPage={selectPage} />}
         emptyState={
-          annotations && <EmptyState icon={BookMarked} title={t(`empty.${kindFilter}`)} message={t('emptyHint')} />
+          annotations && <EmptyState icon={BookBookmark} title={t(`empty.${kindFilter}`)} message={t('emptyHint')} />
         }
       />
       {currentPage !== undefined && (

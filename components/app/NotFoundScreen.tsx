@@ -1,8 +1,7 @@
 import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
 
-import { openTab } from '@/components/navigation/routes';
-import { Button } from '@/components/ui/Button';
+import { BrowseLibraryButton } from '@/components/navigation/BrowseLibraryButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 
@@ -13,7 +12,7 @@ export function NotFoundScreen() {
     <Screen>
       <ScreenScrollView>
         <EmptyState icon={Compass} title={t('errors.notFoundTitle')} message={t('errors.notFoundMessage')}>
-          <Button label={t('actions.browseLibrary')} onPress={() => openTab('/library')} />
+          <BrowseLibraryButton />
         </EmptyState>
       </ScreenScrollView>
     </Screen>

@@ -6,6 +6,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 
+import { AppEffects } from './AppEffects';
 import { QueryProvider } from './QueryProvider';
 
 export function RootNavigator() {
@@ -17,6 +18,7 @@ export function RootNavigator() {
       <StatusBar style="auto" />
       <ToastHost>
         <QueryProvider>
+          <AppEffects />
           <SheetHost>
             <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
           </SheetHost>

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
+import { RADIUS } from '@/constants/layout';
+import { useContentStyle } from '@/hooks/useContentStyle';
 import { useTheme } from '@/hooks/useTheme';
 
 const PULSE_ANIMATION: CSSAnimationProperties<ViewStyle> = {
@@ -32,4 +34,13 @@ export function SkeletonBlock(dimensions: Pick<ViewStyle, 'width' | 'height' | '
   const { colors } = useTheme();
 
   return <View style={[{ borderRadius: 8, backgroundColor: colors.surfaceVariant }, dimensions]} />;
+}
+
+/** Stands in for a tab's card of rows. */
+export function ListSkeleton() {
+  return (
+    <Skeleton style={useContentStyle()}>
+      <SkeletonBlock height={220} borderRadius={RADIUS.card} />
+    </Skeleton>
+  );
 }

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { createStore } from 'zustand/vanilla';
 
@@ -7,7 +7,13 @@ import type { LifecycleState, NetworkState } from '@/lib/platform/deviceState';
 import type { KeyValueStore } from '@/lib/platform/keyValueStore';
 import type { PlatformServices } from '@/lib/platform/platformServices';
 
+import { createRecordingBackgroundTask } from './backgroundTask';
+import { createMemoryClipboard } from './clipboard';
+import { createMemoryCloudAccount } from './cloudAccount';
 import { openNodeDatabase } from './database';
+import { createMemoryFileStore } from './fileStore';
+import { createReaderPlatform } from './readerPlatform';
+import { createRecordingSharing } from './sharing';
 
 function createMemoryKeyValueStore(): KeyValueStore {
   const values = new Map<string, string>();
@@ -42,6 +48,13 @@ export function createNodePlatform<Overrides extends Partial<PlatformServices>>(
     lifecycle: createStore<LifecycleState>(() => ({ isForeground: true })),
     createUuid: randomUUID,
     playHapticFeedback: () => undefined,
+    getRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
+    cloudAccount: createMemoryCloudAccount(),
+    clipboard: createMemoryClipboard(),
+    fileStore: createMemoryFileStore(),
+    sharing: createRecordingSharing(),
+    backgroundTask: createRecordingBackgroundTask(),
+    ...createReaderPlatform(),
     DirectionView: () => null,
   } satisfies PlatformServices;
   return Object.assign(platform, overrides);

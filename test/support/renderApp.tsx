@@ -6,6 +6,7 @@ import { AppRoot } from '@/components/app/AppRoot';
 import { SCREEN_SIZES } from '@/dev/preview/deviceSettings';
 import { SETTINGS_KEY } from '@/lib/settings/settingsStore';
 import { DirectionView } from '@/native/DirectionView';
+import { createFakePdfViewer } from '@/test/fakes/pdfViewer';
 import { createTestPlatform } from '@/test/fakes/platform';
 
 /**
@@ -13,7 +14,7 @@ import { createTestPlatform } from '@/test/fakes/platform';
  * Further options replace platform services; passing a returned platform relaunches on the same storage.
  */
 export async function renderApp({ path = '/', settings, window, ...platformOverrides } = {}) {
-  const platform = createTestPlatform({ ...platformOverrides, DirectionView });
+  const platform = createTestPlatform({ PdfViewer: createFakePdfViewer(), ...platformOverrides, DirectionView });
   if (settings) await platform.keyValueStore.setItem(SETTINGS_KEY, JSON.stringify(settings));
   Dimensions.set({ window: { ...SCREEN_SIZES.phone, scale: 2, fontScale: 1, ...window } });
 

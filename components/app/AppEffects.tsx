@@ -1,0 +1,9 @@
+import { useAutomaticCatalogRefresh } from '@/hooks/catalog/useCatalogRefresh';
+import { useOrientationLock } from '@/hooks/reading/useOrientationLock';
+
+/** Runs the effects that last as long as the app. It is a leaf, so their state changes re-render nothing else. */
+export function AppEffects() {
+  useAutomaticCatalogRefresh();
+  useOrientationLock();
+  return null;
+}
