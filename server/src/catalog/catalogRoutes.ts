@@ -3,7 +3,7 @@ import type { Database } from '../database/connection';
 import { selectContentEncoding } from '../http/contentEncoding';
 import { isNotModified } from '../http/entityTag';
 import { DATABASE_UNAVAILABLE_RESPONSE } from '../http/errors';
-import { CatalogCache } from './catalogCache';
+import { CatalogCache } from './CatalogCache';
 import { catalogSchema } from './catalogSchemas';
 
 const getCatalogRoute = createRoute({
@@ -27,7 +27,7 @@ export function createCatalogRoutes(database: Database) {
     context.header('ETag', entityTag);
     context.header('Cache-Control', 'public, no-cache');
     context.header('Vary', 'Accept-Encoding');
-    if (isNotModified(context.req, entityTag)) return context.body(null, 304);
+    if (isNotModified(context, entityTag)) return context.body(null, 304);
 
     const encoding = selectContentEncoding(context);
     if (encoding !== 'identity') context.header('Content-Encoding', encoding);

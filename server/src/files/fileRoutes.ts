@@ -51,7 +51,7 @@ async function applyCaching(context: Context, response: Response, contentHash: s
     'Accept-Ranges': 'bytes',
     Vary: 'Accept-Encoding',
   };
-  if (isNotModified(context.req, cacheHeaders.ETag)) {
+  if (isNotModified(context, cacheHeaders.ETag)) {
     // Closes the file descriptor.
     await response.body?.cancel();
     for (const name of BODY_HEADER_NAMES) context.header(name, undefined);

@@ -1,8 +1,8 @@
-import type { HonoRequest } from 'hono';
+import type { Context } from 'hono';
 
 /** Evaluates If-None-Match with the weak comparison of RFC 9110, section 13.1.2. */
-export function isNotModified(request: HonoRequest, entityTag: string): boolean {
-  const candidateTags = request.header('If-None-Match')?.split(',').map(getOpaqueTag) ?? [];
+export function isNotModified(context: Context, entityTag: string): boolean {
+  const candidateTags = context.req.header('If-None-Match')?.split(',').map(getOpaqueTag) ?? [];
   return candidateTags.includes('*') || candidateTags.includes(getOpaqueTag(entityTag));
 }
 

@@ -118,7 +118,7 @@ describe('authors and categories that differ in case or spacing', () => {
 
     await curator.publishLines([
       HEADER,
-      'agpeya.pdf,First,عبدالمسيح,en,PRAYER',
+      'agpeya.pdf,First,عبدالمسيح,en,PRAYER.',
       'psalms.pdf,Second,عبد المسيح,en,Prayer',
       'revised.pdf,Third,عبد المسيح,en,Prayer',
     ]);

@@ -10,7 +10,10 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
-/** Is equal for names that differ only in case or spacing, such as "عبد المسيح" and "عبدالمسيح". */
+/** Is equal for names that differ only in case, spacing, periods or apostrophes, like "St. Mary" and "st mary". */
 export function getSpellingKey(name: string): string {
-  return name.replaceAll(' ', '').toLowerCase();
+  return name
+    .normalize('NFKC')
+    .replace(/[ .'’]/g, '')
+    .toLowerCase();
 }

@@ -26,21 +26,26 @@ const nameSchema = requiredTextSchema
 
 const pathSchema = requiredTextSchema.transform((text) => path.posix.normalize(text.replaceAll('\\', '/')));
 
-const languageSchema = requiredTextSchema.transform((text, context) => {
-  const language = parseLanguage(text);
-  if (!language) context.addIssue(`"${text}" is not a known language. Write one of: ${BOOK_LANGUAGES.join(', ')}.`);
-  return language ?? z.NEVER;
-});
+const languageSchema = requiredTextSchema
+  .transform((text, context) => {
+    const language = parseLanguage(text);
+    if (!language) context.addIssue(`"${text}" is not a known language. Write one of: ${BOOK_LANGUAGES.join(', ')}.`);
+    return language;
+  })
+  .pipe(z.enum(BOOK_LANGUAGES));
 
-const dateSchema = z.string().transform((text, context) => {
-  const [date, otherDate] = parseDateCandidates(text);
-  if (!date) {
-    context.addIssue(`"${text}" is not a date with a four-digit year. Write it as year-month-day, like 2024-03-25.`);
-  } else if (otherDate) {
-    context.addIssue(`"${text}" can mean two days. Write ${formatDate(date)} or ${formatDate(otherDate)}.`);
-  }
-  return date ?? z.NEVER;
-});
+const dateSchema = z
+  .string()
+  .transform((text, context) => {
+    const [date, otherDate] = parseDateCandidates(text);
+    if (!date) {
+      context.addIssue(`"${text}" is not a date with a four-digit year. Write it as year-month-day, like 2024-03-25.`);
+    } else if (otherDate) {
+      context.addIssue(`"${text}" can mean two days. Write ${formatDate(date)} or ${formatDate(otherDate)}.`);
+    }
+    return date;
+  })
+  .pipe(z.date());
 
 const pageDirectionSchema = z
   .stringbool({

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Database } from '../database/connection';
 import { hashContent } from '../files/contentHash';
 import { encodeBody, type EncodedBodies } from '../http/contentEncoding';
@@ -13,12 +14,14 @@ interface EncodedCatalog {
 /** Serializes and compresses the catalog once per version. */
 export class CatalogCache {
   private entry?: { version: number; catalog: Promise<EncodedCatalog> };
+  private queuedVersionQuery?: Promise<number>;
+  private readonly serializeQueries = pLimit(1);
 
   constructor(private readonly database: Database) {}
 
   /** Checks the version on every call, so a published change shows on the next request to any instance. */
   async getCurrentCatalog(): Promise<EncodedCatalog> {
-    const version = await getCatalogVersion(this.database);
+    const version = await this.getVersion();
     if (this.entry?.version !== version) this.entry = { version, catalog: encodeCatalog(this.database) };
     try {
       return await this.entry.catalog;
@@ -26,6 +29,15 @@ export class CatalogCache {
       this.entry = undefined;
       throw error;
     }
+  }
+
+  /** Concurrent requests share a query, but only one that has not started, so that no result predates a request. */
+  private getVersion(): Promise<number> {
+    this.queuedVersionQuery ??= this.serializeQueries(() => {
+      this.queuedVersionQuery = undefined;
+      return getCatalogVersion(this.database);
+    });
+    return this.queuedVersionQuery;
   }
 }
 
