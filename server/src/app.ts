@@ -8,6 +8,7 @@ import { createFileRoutes } from './files/fileRoutes';
 import { createHealthRoutes } from './health/healthRoutes';
 import { createErrorHandler, handleNotFound, rejectInvalidRequest } from './http/errors';
 import { logRequests } from './http/logging';
+import { createSyncRoutes } from './sync/syncRoutes';
 
 /** The longest time for which Chromium caches a preflight response. */
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
@@ -27,6 +28,7 @@ export function createApp({ config, database, logger }: AppDependencies): OpenAP
   app.route('/', createCatalogRoutes(database));
   app.route('/', createFileRoutes(config.storageDirectory));
   app.route('/', createHealthRoutes(database));
+  app.route('/', createSyncRoutes(database, config));
 
   app.notFound(handleNotFound);
   app.onError(createErrorHandler(logger));

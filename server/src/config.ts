@@ -15,6 +15,9 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   CORS_ORIGINS: originListSchema.default([]),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
+  // For each client address and instance, and high enough for a congregation that shares one address.
+  SYNC_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(1200),
+  SYNC_NAMESPACES_PER_HOUR: z.coerce.number().int().positive().default(200),
 });
 
 export type Config = ReturnType<typeof loadConfig>;
@@ -32,5 +35,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv) {
     port: data.PORT,
     corsOrigins: data.CORS_ORIGINS,
     logLevel: data.LOG_LEVEL,
+    syncRequestsPerMinute: data.SYNC_REQUESTS_PER_MINUTE,
+    syncNamespacesPerHour: data.SYNC_NAMESPACES_PER_HOUR,
   };
 }

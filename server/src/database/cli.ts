@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { raiseCatalogVersion } from '../catalog/catalogRepository';
 import { runProgram } from '../commandLine';
 import { loadConfig } from '../config';
+import { rotateSyncGenerations } from '../sync/namespaceRepository';
 import { createDatabaseIfMissing, getDatabaseName, migrateDatabase, runWithDatabase } from './administration';
 import { runInTransaction, type Database } from './connection';
 
@@ -9,6 +10,7 @@ import { runInTransaction, type Database } from './connection';
 async function finishRestore(database: Database): Promise<void> {
   await runInTransaction(database, async (transaction) => {
     await raiseCatalogVersion(transaction);
+    await rotateSyncGenerations(transaction);
   });
 }
 
