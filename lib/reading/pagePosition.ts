@@ -22,8 +22,7 @@ export function applyPageTurn(position: PagePosition, page: number): PagePositio
   return { page, jump: jump && page !== jump.sourcePage && isNearby(jump.targetPage, page) ? jump : null };
 }
 
-/** Opening a book in progress at `requestedPage`, such as a search hit, is a jump from `resumePage`. */
-export function getInitialPosition(resumePage: number, requestedPage: number | null): PagePosition {
-  const page = requestedPage ?? resumePage;
+/** Opening a book in progress at another `page`, such as a search hit, is a jump from `resumePage`. */
+export function getInitialPosition(resumePage: number, page: number): PagePosition {
   return resumePage === 1 ? { page, jump: null } : applyJump({ page: resumePage, jump: null }, page);
 }

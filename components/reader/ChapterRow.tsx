@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/layout';
+import { useLocale } from '@/hooks/useLocale';
+import { useTheme } from '@/hooks/useTheme';
+import type { Chapter } from '@/lib/reading/outline';
+
+/** Deeper levels share one indent, which leaves room for their titles on a small phone. */
+const MAX_INDENT_DEPTH = 4;
+
+interface ChapterRowProps {
+  chapter: Chapter;
+  height: number;
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+export function ChapterRow({ chapter: { title, page, depth }, height, isCurrent, onPress }: ChapterRowProps) {
+  const { t } = useTranslation('reader');
+  const { formatter } = useLocale();
+  const { colors } = useTheme();
+  const paddingStart = SPACING.md + Math.min(depth, MAX_INDENT_DEPTH) * SPACING.xl;
+
+  return (
+    <Touchable
+      aria-label={t(isCurrent ? 'currentChapter' : 'chapter', { title, page })}
+      onPress={onPress}
+      style={[styles.row, { height, paddingStart }, isCurrent && { backgroundColor: colors.accentContainer }]}
+    >
+      <AppText
+        variant={depth === 0 ? 'bookTitle' : 'bookText'}
+        color={isCurrent ? 'accent' : 'textPrimary'}
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <AppText variant={isCurrent ? 'secondaryStrong' : 'secondary'} color={isCurrent ? 'accent' : 'textSecondary'}>
+        {formatter.formatNumber(page)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingEnd: SPACING.md },
+  title: { flex: 1 },
+});
