@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/NotFoundScreen';
+export { HomeScreen as default } from '@/components/catalog/home/HomeScreen';

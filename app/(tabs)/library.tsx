@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/NotFoundScreen';
+export { LibraryScreen as default } from '@/components/catalog/library/LibraryScreen';

@@ -1,1 +1,94 @@
-export {};
+import { checkFacetOption, closeFacetSheet } from '../steps/catalog';
+import { expect } from '../support/fixtures';
+import type { Scenario } from './scenario';
+
+export const browseLibrary: Scenario = async ({ device, page, t, inspectState }) => {
+  await device.launchApp();
+  await expect(page.getByRole('heading', { name: t('catalog:home.newlyAdded') })).toBeVisible();
+  await inspectState('home-first-launch');
+
+  await page.getByRole('button', { name: t('catalog:home.seeAll') }).click();
+  await expect(page.getByText(t('bookCount', { count: 16 }))).toBeVisible();
+  await inspectState('library');
+
+  await page.getByRole('button', { name: t('catalog:sort.heading') }).click();
+  await expect(page.getByRole('radio')).toHaveCount(2);
+  await inspectState('sort-sheet');
+  await page.getByRole('radio', { name: t('catalog:sort.orders.title') }).click();
+
+  await checkFacetOption(page, t, 'category', t('catalog:categories.prayers'));
+  await inspectState('category-sheet');
+  await closeFacetSheet(page);
+
+  await checkFacetOption(page, t, 'language', t('catalog:languages.ar'));
+  await inspectState('language-sheet');
+  await closeFacetSheet(page);
+  await inspectState('library-filtered');
+
+  await checkFacetOption(page, t, 'author', 'Nitria Sample Editions');
+  await inspectState('author-sheet');
+  await page.getByRole('searchbox', { name: t('catalog:filters.searchAuthors') }).fill('Pachomios');
+  await expect(page.getByText(t('catalog:filters.noAuthorTitle'))).toBeVisible();
+  await inspectState('author-sheet-no-match');
+  await closeFacetSheet(page);
+
+  await expect(page.getByText(t('catalog:library.noMatchTitle'))).toBeVisible();
+  await inspectState('library-no-match');
+};
+
+export const viewBookDetails: Scenario = async ({ device, page, t, inspectState }) => {
+  const titlesByState = {
+    detail: 'Athanasius and the Incarnation',
+    'detail-arabic': 'من أقوال آباء البرية',
+    'detail-long-title': 'One Lord, One Faith',
+    'detail-one-page': 'Before You Teach',
+  };
+  await device.launchApp({ path: '/book/withdrawn' });
+  await expect(page.getByText(t('bookUnavailable'))).toBeVisible();
+  await inspectState('detail-unavailable');
+
+  for (const [stateName, title] of Object.entries(titlesByState)) {
+    await page.getByRole('button', { name: t('actions.back') }).click();
+    await page.getByRole('button', { name: title }).click();
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await inspectState(stateName);
+  }
+};
+
+export const loadFirstCatalog: Scenario = async ({ device, page, faultServer, t, inspectState }) => {
+  for (const { id } of [...faultServer.books]) faultServer.unpublishBook(id);
+  await device.launchApp({ serverUrl: faultServer.url, connection: 'offline' });
+  await expect(page.getByText(t('catalog:status.offline.title'))).toBeVisible();
+  await inspectState('home-offline');
+
+  faultServer.setFault({ type: 'unavailable' }, { count: 1 });
+  await device.updateDevice({ connection: 'wifi' });
+  await expect(page.getByText(t('catalog:status.failed.title'))).toBeVisible();
+  await inspectState('home-server-failure');
+
+  faultServer.setFault({ type: 'stall' });
+  await page.getByRole('button', { name: t('actions.retry') }).click();
+  await expect(page.getByRole('progressbar', { name: t('loading') })).toBeVisible();
+  await inspectState('home-loading');
+
+  faultServer.clearFaults();
+  await expect(page.getByText(t('catalog:status.empty.title'))).toBeVisible();
+  await inspectState('home-empty');
+
+  faultServer.publishBook({ id: 'agpeya', title: 'الأجبية المقدسة', language: 'ar' });
+  faultServer.publishBook({ id: 'euchologion', title: 'Ⲡⲓϫⲱⲙ ⲛ̀ⲧⲉ Ⲛⲓⲉⲩⲭⲏ', language: 'cop' });
+  faultServer.publishBook({
+    id: 'history',
+    title: 'Kirchengeschichte Ägyptens von den Anfängen bis zur Gegenwart',
+    language: 'de',
+  });
+  faultServer.publishBook({ id: 'sayings', title: 'Sayings of the Desert Fathers', pageTexts: ['', ''] });
+  faultServer.setFault({ type: 'notFound' }, { pathPattern: 'cover' });
+  await page.getByRole('button', { name: t('catalog:refresh.action') }).click();
+  await expect(page.getByText('Sayings of the Desert Fathers')).toHaveCount(2);
+  await inspectState('home-missing-covers');
+
+  await page.getByRole('button', { name: 'Sayings of the Desert Fathers' }).click();
+  await page.getByText(t('catalog:detail.notSearchableMessage')).scrollIntoViewIfNeeded();
+  await inspectState('detail-not-searchable');
+};

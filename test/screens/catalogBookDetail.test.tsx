@@ -1,0 +1,75 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { FaultServer } from '@/dev/fault-server';
+import { renderApp } from '@/test/support/renderApp';
+
+import { expectTitles, pressControl, startCatalogServer } from './catalogSteps';
+
+let server: FaultServer;
+
+beforeEach(async () => {
+  server = await startCatalogServer();
+});
+
+afterEach(() => server.close());
+
+function renderBookDetail(bookId: string) {
+  return renderApp({ path: `/book/${bookId}`, serverUrl: server.url });
+}
+
+it("shows the book's details", async () => {
+  await renderBookDetail('incarnation');
+
+  await screen.findByRole('heading', { name: 'On the Incarnation' });
+  for (const text of ['Nitria Press', 'Church Fathers', 'English', '240', '84 KB', 'Jan 4, 2027']) {
+    expect(screen.getByText(text)).toBeVisible();
+  }
+});
+
+it.each([
+  ['Nitria Press', ['On the Incarnation', 'La prière du cœur']],
+  ['Church Fathers', ['On the Incarnation', 'The Life of Antony']],
+])('opens the Library filtered by %s', async (linkName, expectedTitles) => {
+  await renderBookDetail('incarnation');
+
+  await pressControl('link', linkName);
+
+  await expectTitles(expectedTitles);
+});
+
+it("replaces the Library's earlier search when the same author is pressed again", async () => {
+  await renderBookDetail('incarnation');
+  await pressControl('link', 'Nitria Press');
+  fireEvent.changeText(await screen.findByLabelText('Title or author'), 'coeur');
+  await expectTitles(['La prière du cœur']);
+  await pressControl('button', 'La prière du cœur, Nitria Press');
+
+  await pressControl('link', 'Nitria Press');
+
+  await expectTitles(['On the Incarnation', 'La prière du cœur']);
+});
+
+it('says when a book has no searchable text', async () => {
+  await renderBookDetail('icons');
+
+  expect(await screen.findByText('This book has no searchable text')).toBeVisible();
+});
+
+it('says that a book outside the catalog is no longer available', async () => {
+  await renderBookDetail('withdrawn');
+
+  expect(await screen.findByRole('heading', { name: 'Book no longer available' })).toBeVisible();
+});
+
+it('still offers to read an unpublished book that is downloaded', async () => {
+  const platform = await renderBookDetail('incarnation');
+  await pressControl('button', 'Download');
+  await screen.findByRole('button', { name: 'Remove download' });
+  screen.unmount();
+  server.unpublishBook('incarnation');
+
+  await renderApp({ ...platform, path: '/book/incarnation' });
+
+  expect(await screen.findByText('Book no longer available')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Read' })).toBeEnabled();
+});
