@@ -47,7 +47,7 @@ function computeFoldedCharacter(character: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_PATTERN, '');
-  return Array.from(decomposedText, replaceCharacter).join('');
+  return decomposedText.split('').map(replaceCharacter).join('');
 }
 
 /**

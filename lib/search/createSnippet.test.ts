@@ -1,0 +1,27 @@
+import { createSnippet } from './createSnippet';
+
+it('keeps a short page whole, on one line', () => {
+  expect(createSnippet(' Lord,\n have\nMercy on us.\n', 'have mercy')).toEqual({
+    before: 'Lord, ',
+    match: 'have Mercy',
+    after: ' on us.',
+  });
+});
+
+it('cuts a long page between words and marks both cuts', () => {
+  expect(createSnippet('a b c d e f g Amen h i j k l m n o, p q', 'amen')).toEqual({
+    before: '…c d e f g ',
+    match: 'Amen',
+    after: ' h i j k l m n o…',
+  });
+});
+
+it('bounds the context of a text without spaces', () => {
+  const { before, after } = createSnippet(`${'ⲁ'.repeat(900)}ⲛⲟⲩϯ${'ⲱ'.repeat(900)}`, 'ⲛⲟⲩϯ');
+
+  expect(before.length + after.length).toBeLessThan(300);
+});
+
+it('removes a bidi override that would reverse the rest of the snippet', () => {
+  expect(createSnippet('\u202Ethe good shepherd', 'good').before).toBe('the ');
+});

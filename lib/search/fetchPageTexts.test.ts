@@ -1,0 +1,34 @@
+import { createHttpClient, HttpStatusError } from '@/lib/api/httpClient';
+import { createBook } from '@/test/factories/book';
+
+import { fetchPageTexts, MAX_PAGE_TEXT_LENGTH, TextFileError } from './fetchPageTexts';
+
+function fetchFromResponse(body, status = 200) {
+  const httpClient = createHttpClient({ serverUrl: '', fetch: async () => new Response(body, { status }) });
+  return fetchPageTexts(httpClient, createBook({ pageCount: 3 }));
+}
+
+it('accepts pages that are out of order and incomplete', async () => {
+  const pages = await fetchFromResponse('[{"page":3,"text":"Amen"},{"page":1,"text":""}]');
+
+  expect(pages.map(({ page }) => page)).toEqual([3, 1]);
+});
+
+it.each([
+  ['a body that ends early without an error, as on Android', '[{"page":1,"text":"Am'],
+  ['an object', '{"page":1,"text":"Amen"}'],
+  ['a null element', '[null]'],
+  ['a missing text', '[{"page":1}]'],
+  ['a text that is not a string', '[{"page":1,"text":7}]'],
+  ['page 0', '[{"page":0,"text":"Amen"}]'],
+  ['a fractional page', '[{"page":1.5,"text":"Amen"}]'],
+  ['a page beyond pageCount', '[{"page":4,"text":"Amen"}]'],
+  ['a repeated page', '[{"page":1,"text":"a"},{"page":1,"text":"b"}]'],
+  ['an oversized page', JSON.stringify([{ page: 1, text: 'a'.repeat(MAX_PAGE_TEXT_LENGTH + 1) }])],
+])('rejects %s', async (_name, body) => {
+  await expect(fetchFromResponse(body)).rejects.toThrow(TextFileError);
+});
+
+it('does not attribute a server error to the file', async () => {
+  await expect(fetchFromResponse('', 503)).rejects.toThrow(HttpStatusError);
+});

@@ -1,0 +1,196 @@
+import { setFavorite } from '@/lib/annotations/favoriteRepository';
+import { recordBookOpened } from '@/lib/reading/readingStateRepository';
+import { seedInstalledBook } from '@/test/support/searchIndex';
+import { createIndexingHarness } from '@/test/support/searchIndexing';
+import { waitUntil } from '@/test/support/waitUntil';
+
+import { MAX_CONSECUTIVE_ERRORS } from './indexingJobs';
+import { startIndexingService } from './indexingService';
+import { loadIndexTargets } from './indexTargets';
+
+const BOOK_IDS = [...'abcdefghij'];
+
+let harness;
+
+beforeEach(async () => {
+  harness = await createIndexingHarness(BOOK_IDS);
+});
+
+afterEach(() => harness.close());
+
+async function startStalledIndexing() {
+  harness.server.setFault({ type: 'stall' });
+  await harness.startIndexing('indexing');
+  await waitUntil(() => harness.server.requests.length >= 2);
+}
+
+describe('scheduling', () => {
+  it('indexes every book once on Wi-Fi', async () => {
+    await harness.startIndexing();
+
+    expect(await harness.listHits('grace')).toHaveLength(10);
+    expect(harness.getRequestedBookIds().sort()).toEqual(BOOK_IDS);
+  });
+
+  it('starts at launch when the catalog does not change', async () => {
+    await harness.refreshCatalog();
+
+    harness.indexing = startIndexingService(harness, harness.transferState);
+    await harness.waitForPhase('idle');
+
+    expect(await harness.listHits('grace')).toHaveLength(10);
+  });
+
+  it('requests two text files at a time', async () => {
+    const sendRequest = jest.spyOn(harness.httpClient, 'sendRequest');
+
+    await startStalledIndexing();
+
+    expect(sendRequest).toHaveBeenCalledTimes(2);
+  });
+
+  it('orders downloads, opened books and favorites before the rest', async () => {
+    await harness.refreshCatalog();
+    await setFavorite(harness.userDatabase, 'h', true);
+    await recordBookOpened(harness.userDatabase, harness.server.books[8]);
+    await seedInstalledBook(harness.libraryDatabase, harness.server.books[9]);
+
+    const targets = await loadIndexTargets(harness);
+
+    expect(targets.map(({ book }) => book.id).join('')).toBe('jihabcdefg');
+  });
+
+  it('waits until PDF transfers have finished', async () => {
+    harness.transferState.setState({ isTransferring: true });
+    await harness.startIndexing('downloading');
+    const earlyRequestCount = harness.server.requests.length;
+
+    harness.transferState.setState({ isTransferring: false });
+    await harness.waitForPhase('idle');
+
+    expect([earlyRequestCount, harness.server.requests.length]).toEqual([0, 10]);
+  });
+
+  it('indexes the books that a pause interrupted when it resumes', async () => {
+    await startStalledIndexing();
+    await harness.settings.updateSettings({ indexingPaused: true });
+    await harness.waitForPhase('paused');
+    harness.server.clearFaults();
+
+    await harness.settings.updateSettings({ indexingPaused: false });
+    await harness.waitForPhase('idle');
+
+    expect(await harness.listHits('grace')).toHaveLength(10);
+  });
+
+  it('redoes only the unfinished book after a kill', async () => {
+    await harness.startIndexing();
+    await harness.searchDatabase.runScript("UPDATE indexEntries SET state = 'writing' WHERE bookId = 'c'");
+
+    await harness.startIndexing();
+
+    expect(harness.getRequestedBookIds().slice(10)).toEqual(['c']);
+    expect(await harness.searchDatabase.runQuery('SELECT pageKey FROM pageTexts')).toHaveLength(10);
+  });
+});
+
+describe('limits', () => {
+  const LIMITS = [
+    ['cellular', () => harness.network.setState({ isCellular: true })],
+    ['lowStorage', () => harness.fileStore.setFreeByteCount(400e6)],
+  ];
+
+  it.each(LIMITS)('indexes only the downloaded book at the %s limit', async (limit, reachLimit) => {
+    await reachLimit();
+    await seedInstalledBook(harness.libraryDatabase, harness.server.books[3]);
+
+    await harness.startIndexing(limit);
+
+    expect(await harness.listHits('grace')).toEqual(['d:1']);
+  });
+
+  it.each(LIMITS)('continues when the %s limit is lifted', async (limit, reachLimit) => {
+    await reachLimit();
+    await harness.startIndexing(limit);
+
+    await harness.indexing.liftLimit(limit);
+    await harness.waitForPhase('idle');
+
+    expect(await harness.listHits('grace')).toHaveLength(10);
+  });
+
+  it('stores the consent to a large index', async () => {
+    await harness.startIndexing();
+
+    await harness.indexing.liftLimit('indexSize');
+
+    expect(harness.settings.getState().largeIndexAllowed).toBe(true);
+  });
+
+  it('indexes a requested book on mobile data', async () => {
+    harness.network.setState({ isCellular: true });
+    await harness.startIndexing('cellular');
+
+    harness.indexing.requestBook('e');
+    await harness.waitForHit('grace');
+
+    expect(harness.getRequestedBookIds()).toEqual(['e']);
+  });
+
+  it('indexes only downloaded books again after the index is cleared', async () => {
+    await seedInstalledBook(harness.libraryDatabase, harness.server.books[3]);
+    await harness.startIndexing();
+
+    await harness.indexing.clearIndex();
+    await harness.waitForPhase('paused');
+
+    expect(await harness.listHits('grace')).toEqual(['d:1']);
+  });
+});
+
+describe('failures', () => {
+  it.each(['notFound', 'unavailable', 'truncatedBody', 'htmlPage'])('fails one book alone on %s', async (type) => {
+    harness.server.setFault({ type }, { pathPattern: harness.server.books[0].textPath });
+
+    await harness.startIndexing();
+
+    expect([...harness.getStatus().failedBookIds]).toEqual(['a']);
+    expect(await harness.listHits('grace')).toHaveLength(9);
+  });
+
+  it('indexes a failed book on retry', async () => {
+    harness.server.setFault({ type: 'notFound' }, { count: 1 });
+    await harness.startIndexing();
+
+    harness.indexing.retryFailedBooks();
+    await waitUntil(() => harness.getStatus().indexedBookIds.size === 10);
+
+    expect(harness.getStatus().failedBookIds.size).toBe(0);
+  });
+
+  it('goes on after a series of missing files', async () => {
+    harness.server.setFault({ type: 'notFound' }, { count: 9 });
+
+    await harness.startIndexing();
+
+    expect(await harness.listHits('grace')).toHaveLength(1);
+  });
+
+  it('stops requesting books from a server that keeps failing', async () => {
+    harness.server.setFault({ type: 'unavailable' });
+
+    await harness.startIndexing('unreachable');
+
+    expect(harness.server.requests.length).toBeLessThanOrEqual(MAX_CONSECUTIVE_ERRORS + 1);
+  });
+
+  it('continues when the connection returns', async () => {
+    harness.network.setState({ isConnected: false });
+    await harness.startIndexing('offline');
+
+    harness.network.setState({ isConnected: true });
+    await harness.waitForPhase('idle');
+
+    expect(await harness.listHits('grace')).toHaveLength(10);
+  });
+});

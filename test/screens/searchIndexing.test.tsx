@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+
+import { PDF_VIEWER_TEST_ID } from '@/test/fakes/pdfViewer';
+import { createTestPlatform } from '@/test/fakes/platform';
+import { renderApp } from '@/test/support/renderApp';
+import { waitUntil } from '@/test/support/waitUntil';
+
+import { pressControl } from './catalogSteps';
+import { startSearchServer, typeQuery } from './searchSteps';
+
+let server;
+let network;
+
+beforeEach(async () => {
+  server = await startSearchServer();
+  network = createTestPlatform().network;
+});
+
+afterEach(() => server.close());
+
+const renderPath = (path) => renderApp({ path, serverUrl: server.url, network });
+const setTextFault = (type) => server.setFault({ type }, { pathPattern: server.books[0].textPath });
+
+describe('Search tab', () => {
+  it('shows the progress of indexing', async () => {
+    setTextFault('stall');
+
+    await renderPath('/search');
+
+    expect(await screen.findByText('Indexing 3 of 3 books')).toBeVisible();
+  });
+
+  it('finishes indexing after Pause and Resume', async () => {
+    setTextFault('stall');
+    await renderPath('/search');
+    await pressControl('button', 'Pause');
+    await screen.findByText('Indexing is paused');
+    server.clearFaults();
+
+    await pressControl('button', 'Resume');
+    await typeQuery('humility');
+
+    expect(await screen.findByText('Page 2')).toBeVisible();
+  });
+
+  it('gives the download size on mobile data, with nothing indexed', async () => {
+    network.setState({ isCellular: true });
+
+    await renderPath('/search');
+
+    expect(await screen.findByText('3 more books need about 3 MB of mobile data.')).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'No books are indexed yet' })).toBeVisible();
+  });
+
+  it('indexes on mobile data after Continue', async () => {
+    network.setState({ isCellular: true });
+    await renderPath('/search');
+    await typeQuery('humility');
+
+    await pressControl('button', 'Continue');
+
+    expect(await screen.findByText('Page 2')).toBeVisible();
+  });
+
+  it('counts a failed book and indexes it on Retry', async () => {
+    setTextFault('notFound');
+    await renderPath('/search');
+    await screen.findByText("1 book couldn't be indexed");
+    server.clearFaults();
+
+    await pressControl('button', 'Retry');
+    await typeQuery('humility');
+
+    expect(await screen.findByText('Page 2')).toBeVisible();
+  });
+
+  it('says how many books are searched offline', async () => {
+    setTextFault('stall');
+    await renderPath('/search');
+    await screen.findByText('Indexing 3 of 3 books');
+
+    network.setState({ isConnected: false });
+
+    expect(await screen.findByText('Searching 2 of 3 books.')).toBeVisible();
+  });
+});
+
+describe('Reader', () => {
+  async function openBookSearch(bookId) {
+    await renderPath(`/reader/${bookId}`);
+    await pressControl('button', 'Search in this book');
+  }
+
+  it('indexes its book on mobile data and jumps to a hit', async () => {
+    network.setState({ isCellular: true });
+    await openBookSearch('sayings');
+    await typeQuery('humility');
+
+    await pressControl('button', /Page 2/);
+
+    expect(screen.getByTestId(PDF_VIEWER_TEST_ID)).toHaveProp('page', 2);
+  });
+
+  it('says that a scanned book cannot be searched', async () => {
+    server.publishBook({ id: 'scan', pageTexts: [''] });
+
+    await openBookSearch('scan');
+
+    expect(await screen.findByRole('heading', { name: 'This book has no searchable text' })).toBeVisible();
+  });
+
+  it('retries a text file that failed', async () => {
+    setTextFault('notFound');
+    network.setState({ isCellular: true });
+    await openBookSearch('sayings');
+    await screen.findByText("This book couldn't be indexed");
+    server.clearFaults();
+
+    await pressControl('button', 'Retry');
+
+    expect(await screen.findByText('Find a word or phrase')).toBeVisible();
+  });
+});
+
+it('clears the index from the storage screen', async () => {
+  const platform = await renderPath('/settings/storage');
+  const connection = await platform.openDatabase('search');
+  const countPages = async () => (await connection.runQuery('SELECT pageKey FROM pageTexts')).length;
+  await waitUntil(countPages);
+
+  await pressControl('button', /Clear search index/);
+  await pressControl('button', 'Clear index');
+
+  expect(await screen.findByText('Search index cleared')).toBeVisible();
+  expect(await countPages()).toBe(0);
+});

@@ -1,0 +1,22 @@
+import { createBookFile } from '@/lib/downloads/bookFile';
+import { saveBookFiles } from '@/lib/downloads/bookFileRepository';
+import { searchPages } from '@/lib/search/searchPages';
+import { writeBookIndex } from '@/lib/search/writeBookIndex';
+import { createBook } from '@/test/factories/book';
+
+/** Indexes `texts` as the pages of `bookId`, from page 1. */
+export function indexBook(searchDatabase, bookId: string, texts: string[], signal?: AbortSignal) {
+  const pages = texts.map((text, index) => ({ page: index + 1, text }));
+  return writeBookIndex(searchDatabase, createBook({ id: bookId }), pages, signal);
+}
+
+/** Returns the hits of `query` in their order, each as `bookId:page`. */
+export async function listHits(searchDatabase, query: string, options?) {
+  const { books } = await searchPages(searchDatabase, query, options);
+  return books.flatMap(({ bookId, hits }) => hits.map(({ page }) => `${bookId}:${page}`));
+}
+
+/** Records `book` as the only download, without its file. */
+export function seedInstalledBook(libraryDatabase, book) {
+  return saveBookFiles(libraryDatabase, [], [{ ...createBookFile('file', book), isDownload: true, status: 'done' }]);
+}
