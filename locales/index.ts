@@ -9,4 +9,4 @@ import fr from './fr';
 import it from './it';
 import nl from './nl';
 
-export const RESOURCES: Record<UiLanguage, ResourceLanguage> = { en, ar, de, fr, it, nl };
+export const RESOURCES = { en, ar, de, fr, it, nl } satisfies Record<UiLanguage, ResourceLanguage>;

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/NotFoundScreen';
+export { MyBooksScreen as default } from '@/components/my-books/MyBooksScreen';

@@ -1,9 +1,11 @@
 import { useAutomaticCatalogRefresh } from '@/hooks/catalog/useCatalogRefresh';
+import { useDownloadNotifications } from '@/hooks/downloads/useDownloadNotifications';
 import { useOrientationLock } from '@/hooks/reading/useOrientationLock';
 
 /** Runs the effects that last as long as the app. It is a leaf, so their state changes re-render nothing else. */
 export function AppEffects() {
   useAutomaticCatalogRefresh();
   useOrientationLock();
+  useDownloadNotifications();
   return null;
 }

@@ -1,0 +1,26 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Mark } from '@/components/ui/Mark';
+import { SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+
+export function AppVersion() {
+  const { t } = useTranslation('settings');
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.container}>
+      <Mark size={28} color={colors.accent} />
+      <AppText variant="secondary" color="textSecondary" align="center">
+        {t('appVersion', { version: Constants.expoConfig?.version })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.sm },
+});
