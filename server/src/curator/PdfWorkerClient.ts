@@ -12,7 +12,7 @@ import { WorkerPool } from './WorkerPool';
 /** The extension is .ts when run from source and .js in the build. */
 const WORKER_URL = new URL(`./pdfWorker${path.extname(import.meta.url)}`, import.meta.url);
 
-/** OCR of one page takes seconds, and several pages are sampled before a book's first heartbeat. */
+/** Far above the longest step between heartbeats: OCR of one page, or copying 1 GB to a slow volume. */
 const HEARTBEAT_TIMEOUT_MS = 5 * 60_000;
 
 const PDF_ERROR_MESSAGES: Record<PdfErrorCode, string> = {
