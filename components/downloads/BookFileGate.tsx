@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { MissingBook } from '@/components/catalog/detail/MissingBook';
+import { ScreenScrollView } from '@/components/ui/Screen';
 import { useBook } from '@/hooks/catalog/useBooks';
 import { useOpenFile } from '@/hooks/downloads/useOpenFile';
 import { useQueueSelector } from '@/hooks/downloads/useQueue';
@@ -13,7 +15,6 @@ import { FailedState } from './gate/FailedState';
 import { FetchingState } from './gate/FetchingState';
 import { GateScreen } from './gate/GateScreen';
 import { NotDownloadedState } from './gate/NotDownloadedState';
-import { UnavailableState } from './gate/UnavailableState';
 import { UnreadableState } from './gate/UnreadableState';
 
 export interface OpenBookFile extends LocalBook {
@@ -41,7 +42,13 @@ function OpenFileGate({ book, children }: { book: Book; children: RenderFile }) 
   if (file.status === 'done' && !isUnreadable) {
     return children({ ...getLocalBook(fileStore, file), reportUnreadable: () => setUnreadableFileId(file.id) });
   }
-  return <GateScreen>{isUnreadable ? <UnreadableState bookId={book.id} /> : <TransferState file={file} />}</GateScreen>;
+  return (
+    <GateScreen>
+      <ScreenScrollView>
+        {isUnreadable ? <UnreadableState bookId={book.id} /> : <TransferState file={file} />}
+      </ScreenScrollView>
+    </GateScreen>
+  );
 }
 
 /** Holds a book's file open, fetching it first if necessary, and renders `children` once it can be read. */
@@ -56,7 +63,7 @@ export function BookFileGate({ bookId, children }: { bookId: string; children: R
   if (book) return <OpenFileGate book={book}>{children}</OpenFileGate>;
   return (
     <GateScreen>
-      <UnavailableState />
+      <MissingBook />
     </GateScreen>
   );
 }

@@ -1,17 +1,15 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList } from 'react-native';
 
-import { openTab } from '@/components/navigation/routes';
-import { Button } from '@/components/ui/Button';
+import { BrowseLibraryButton } from '@/components/navigation/BrowseLibraryButton';
 import { CardListItem } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SPACING } from '@/constants/layout';
 import { useBookUpdates } from '@/hooks/downloads/useBookUpdates';
 import { useInstalledBooks } from '@/hooks/downloads/useInstalledBooks';
 import { usePendingBookIds } from '@/hooks/downloads/useQueue';
-import { useContentStyle } from '@/hooks/useContentStyle';
+import { useListContentStyle } from '@/hooks/useContentStyle';
 
 import { InstalledRow } from './list/InstalledRow';
 import { PendingRow } from './list/PendingRow';
@@ -49,11 +47,11 @@ function useSections(): Section[] {
 }
 
 function NoDownloads() {
-  const { t } = useTranslation(['downloads', 'common']);
+  const { t } = useTranslation('downloads');
 
   return (
     <EmptyState icon={Download} title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
-      <Button label={t('common:actions.browseLibrary')} onPress={() => openTab('/library')} />
+      <BrowseLibraryButton />
     </EmptyState>
   );
 }
@@ -61,7 +59,7 @@ function NoDownloads() {
 /** The Downloaded segment of My Books. */
 export function DownloadsList() {
   const sections = useSections();
-  const contentStyle = useContentStyle();
+  const contentStyle = useListContentStyle();
 
   return (
     <SectionList<string, Section>
@@ -76,11 +74,7 @@ export function DownloadsList() {
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={StorageSummary}
       ListEmptyComponent={NoDownloads}
-      contentContainerStyle={[contentStyle, styles.content]}
+      contentContainerStyle={contentStyle}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: SPACING.xxl },
-});

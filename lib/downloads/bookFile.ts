@@ -78,8 +78,10 @@ export function sumBytes<Item>(items: Item[], getByteCount: (item: Item) => numb
   return items.reduce((total, item) => total + getByteCount(item), 0);
 }
 
+type PdfIdentity = Pick<Book, 'id' | 'version' | 'sha256'>;
+
 /** The hash is compared too, because a catalog restored from a backup can reuse a version number. */
-export function hasSamePdf(first: Book, second: Book): boolean {
+export function hasSamePdf(first: PdfIdentity, second: PdfIdentity): boolean {
   const isHashCompatible = !first.sha256 || !second.sha256 || first.sha256 === second.sha256;
   return first.id === second.id && first.version === second.version && isHashCompatible;
 }

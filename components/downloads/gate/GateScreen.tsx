@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '@/components/navigation/BackButton';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
 
 /** The frame of each state that the Reader shows in place of its pages. */
@@ -12,7 +12,7 @@ export function GateScreen({ children }: { children?: ReactNode }) {
       <View style={styles.header}>
         <BackButton />
       </View>
-      <ScreenScrollView>{children}</ScreenScrollView>
+      {children}
     </Screen>
   );
 }

@@ -1,14 +1,10 @@
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { BackButton } from '@/components/navigation/BackButton';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ClearIndexRow } from '@/components/search/ClearIndexRow';
+import { SettingsPage } from '@/components/settings/SettingsPage';
 import { CardList } from '@/components/ui/CardList';
 import { ListRow } from '@/components/ui/ListRow';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
-import { SPACING } from '@/constants/layout';
 import { useInstalledBooks } from '@/hooks/downloads/useInstalledBooks';
 
 import { openDownloads } from '../openDownloads';
@@ -21,29 +17,22 @@ export function StorageScreen() {
   const installedCount = useInstalledBooks().length;
 
   return (
-    <Screen>
-      <ScreenHeader title={t('storage.title')} leading={<BackButton />} />
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <StorageSummary />
-        <CardList>
-          <ListRow
-            icon={Download}
-            title={t('shortage.manage')}
-            value={t('common:bookCount', { count: installedCount })}
-            hasChevron
-            onPress={openDownloads}
-          />
-        </CardList>
-        <CardList>
-          <ClearCacheRow />
-          <ClearIndexRow />
-          <RemoveAllRow />
-        </CardList>
-      </ScreenScrollView>
-    </Screen>
+    <SettingsPage title={t('storage.title')}>
+      <StorageSummary />
+      <CardList>
+        <ListRow
+          icon={Download}
+          title={t('shortage.manage')}
+          value={t('common:bookCount', { count: installedCount })}
+          hasChevron
+          onPress={openDownloads}
+        />
+      </CardList>
+      <CardList>
+        <ClearCacheRow />
+        <ClearIndexRow />
+        <RemoveAllRow />
+      </CardList>
+    </SettingsPage>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.lg },
-});

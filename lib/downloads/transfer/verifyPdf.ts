@@ -14,7 +14,7 @@ export async function verifyPdf(fileStore: FileStore, fileName: string, book: Bo
   assertEqual('fileSize', await fileStore.getFileSize(fileName), book.fileSize);
 
   if (book.sha256) {
-    assertEqual('sha256', await fileStore.computeSha256(fileName), book.sha256.toLowerCase());
+    assertEqual('sha256', await fileStore.computeSha256(fileName), book.sha256);
   } else {
     const headerBytes = await fileStore.readFirstBytes(fileName, PDF_HEADER.length);
     assertEqual('header', String.fromCharCode(...headerBytes), PDF_HEADER);

@@ -1,0 +1,107 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { pressButton } from '@/test/support/renderReader';
+
+import { setUpDownloadScreens } from './downloadsSteps';
+
+const { app, renderScreen } = setUpDownloadScreens();
+let book;
+
+beforeEach(async () => {
+  book = await app.publishBook({ title: 'Psalms' });
+});
+
+it('announces a finished download to screen readers', async () => {
+  await renderScreen('/book/psalms');
+
+  await pressButton('Download');
+
+  await screen.findByRole('button', { name: 'Remove download' });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('“Psalms” is downloaded');
+});
+
+it('shows the reason for a failure and announces it', async () => {
+  app.server.setFault({ type: 'notFound' }, { pathPattern: book.pdfPath });
+  await renderScreen('/book/psalms');
+
+  await pressButton('Download');
+
+  expect(await screen.findByText("The file isn't in the library")).toBeVisible();
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("“Psalms” couldn't be downloaded"),
+  );
+});
+
+it('offers Download again after Cancel', async () => {
+  await app.stallMidTransfer(book);
+  await renderScreen('/book/psalms');
+
+  await pressButton('Cancel download of Psalms');
+
+  expect(await screen.findByRole('button', { name: 'Download' })).toBeVisible();
+});
+
+it('shows the needed, free and missing space of a refused download', async () => {
+  app.fileStore.setFreeByteCount(31_000_000);
+  await renderScreen('/book/psalms');
+
+  await pressButton('Download');
+
+  expect(await screen.findByRole('heading', { name: 'Not enough storage' })).toBeVisible();
+  expect(screen.getByText('50.3 MB')).toBeVisible();
+  expect(screen.getByText('31 MB')).toBeVisible();
+  expect(screen.getByText('Free up 19.3 MB, then try again.')).toBeVisible();
+});
+
+it('translates the background notification', async () => {
+  await app.stallMidTransfer(book);
+
+  await renderScreen('/book/psalms', { settings: { uiLanguage: 'de' } });
+
+  const expectedNotification = { title: '1 Buch wird heruntergeladen', message: 'Psalms', percent: 83 };
+  await waitFor(() => expect(app.platform.backgroundTask.getNotification()).toEqual(expectedNotification));
+});
+
+describe('a downloaded book', () => {
+  beforeEach(() => app.downloadBook(book));
+
+  it('stays when its removal is not confirmed', async () => {
+    await renderScreen('/book/psalms');
+    await pressButton('Remove download');
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByRole('button', { name: 'Remove download' })).toBeVisible();
+    expect(await app.getStoredPdfHashes()).toEqual([book.sha256]);
+  });
+
+  it('is removed after confirmation', async () => {
+    await renderScreen('/book/psalms');
+    await pressButton('Remove download');
+
+    await pressButton('Remove');
+
+    expect(await screen.findByRole('button', { name: 'Download' })).toBeVisible();
+  });
+
+  it('is shared under its title', async () => {
+    await renderScreen('/book/psalms');
+
+    await pressButton('Share');
+
+    const fileUri = app.fileStore.getUri(`${app.getFile(book).id}.pdf`);
+    await waitFor(() => expect(app.platform.sharing.sharedItems).toEqual([{ title: 'Psalms', fileUri }]));
+  });
+
+  it('is updated from the "Update available" notice', async () => {
+    const newBook = await app.publishUpdate(book);
+    await renderScreen('/book/psalms');
+    await screen.findByText('Update available');
+
+    await pressButton('Update');
+
+    await waitFor(async () => expect(await app.getStoredPdfHashes()).toEqual([newBook.sha256]));
+    expect(screen.queryByText('Update available')).toBeNull();
+  });
+});
