@@ -8,7 +8,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
-import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useIsKeyboardVisible } from '@/hooks/search/useIsKeyboardVisible';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
@@ -23,7 +22,8 @@ const TABLET_COLUMN_COUNT = 12;
 
 /** Half the gap between two keys. It lies inside their touch targets. */
 const KEY_INSET = 2;
-const LETTER_SCALE = 1.4;
+/** A letter of this size fills its key, so it does not also follow the system's text size. */
+const LETTER_SCALE = 1.6;
 
 interface PanelKeyProps extends TouchableProps {
   children: ReactNode;
@@ -56,7 +56,7 @@ export function CopticLetterPanel({ onInsert, onDelete }: CopticLetterPanelProps
 
   const letterKeys = COPTIC_LETTERS.map((letter) => (
     <PanelKey key={letter} onPress={() => onInsert(letter)} style={keyStyle}>
-      <AppText scale={LETTER_SCALE} align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <AppText scale={LETTER_SCALE} align="center" maxFontSizeMultiplier={1}>
         {letter}
       </AppText>
     </PanelKey>

@@ -8,32 +8,25 @@ import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useDeleteRecentSearches, useRecentSearches, useSaveRecentSearches } from '@/hooks/search/useRecentSearches';
-import { useToast } from '@/hooks/useToast';
+import { useClearRecentSearches, useRecentSearches } from '@/hooks/search/useRecentSearches';
 
 /** The state before a query: the recent searches, or an introduction if there are none. */
 export function RecentSearches({ onSelectQuery }: { onSelectQuery: (query: string) => void }) {
-  const { t } = useTranslation(['search', 'common']);
+  const { t } = useTranslation('search');
   const { data: queries } = useRecentSearches();
-  const saveRecentSearches = useSaveRecentSearches();
-  const deleteRecentSearches = useDeleteRecentSearches();
-  const showToast = useToast();
+  const clearRecentSearches = useClearRecentSearches();
 
   if (queries === undefined) return null;
   if (queries.length === 0)
     return <EmptyState icon={TextSearch} title={t('intro.title')} message={t('intro.message')} />;
 
-  const undoAction = { label: t('common:actions.undo'), onPress: () => saveRecentSearches(queries) };
-  const clearQueries = () =>
-    deleteRecentSearches(undefined, {
-      onSuccess: () => showToast({ message: t('recent.cleared'), action: undoAction }),
-    });
-
   return (
     <View>
       <SectionHeader
         title={t('recent.title')}
-        action={<Button label={t('recent.clear')} variant="text" size="small" onPress={clearQueries} />}
+        action={
+          <Button label={t('recent.clear')} variant="text" size="small" onPress={() => clearRecentSearches(queries)} />
+        }
       />
       <CardList>
         {queries.map((query) => (

@@ -6,7 +6,7 @@ import { openBookDetail, openReader } from '@/components/navigation/routes';
 import { CardListItem } from '@/components/ui/CardList';
 import { SPACING } from '@/constants/layout';
 import { useSaveRecentSearches } from '@/hooks/search/useRecentSearches';
-import { useContentStyle } from '@/hooks/useContentStyle';
+import { useListContentStyle } from '@/hooks/useContentStyle';
 import type { Book } from '@/lib/catalog/book';
 import { listResultRows, type ResultRow } from '@/lib/search/resultRows';
 import type { LibrarySearchResult } from '@/lib/search/searchLibrary';
@@ -28,7 +28,7 @@ interface ResultListProps {
 
 /** The hits of one query, as a card for each book. */
 export function ResultList({ result, notice, onInteract }: ResultListProps) {
-  const contentStyle = useContentStyle();
+  const contentStyle = useListContentStyle();
   const saveRecentSearches = useSaveRecentSearches();
   const [expandedBookIds, setExpandedBookIds] = useState<string[]>([]);
   const [sheetBook, setSheetBook] = useState<Book | null>(null);
@@ -56,7 +56,7 @@ export function ResultList({ result, notice, onInteract }: ResultListProps) {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onScroll={onInteract}
-        contentContainerStyle={[contentStyle, styles.content]}
+        contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <View style={styles.header}>
             {notice}
@@ -84,7 +84,6 @@ export function ResultList({ result, notice, onInteract }: ResultListProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.xxl },
   header: { gap: SPACING.md },
   firstRow: { paddingTop: SPACING.md },
 });

@@ -16,7 +16,7 @@ interface SnippetTextProps {
 export const SnippetText = memo(function SnippetText({ pageText, query }: SnippetTextProps) {
   const { colors } = useTheme();
   const spans = splitSnippetSpans(createSnippet(pageText, query));
-  const highlightStyle = { color: colors.accent, backgroundColor: colors.accentContainer };
+  const highlightStyle = { backgroundColor: colors.highlight };
 
   return (
     <AppText variant="bookText" align="script" plainText={spans.map(({ text }) => text).join('')}>

@@ -1,6 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/hooks/useServices';
+import { useUndoToast } from '@/hooks/useToast';
 import { deleteRecentSearches, listRecentSearches, saveRecentSearches } from '@/lib/search/recentSearchRepository';
 
 export function useRecentSearches() {
@@ -13,7 +15,16 @@ export function useSaveRecentSearches() {
   return useMutation({ mutationFn: (queries: string[]) => saveRecentSearches(searchDatabase, queries) }).mutate;
 }
 
-export function useDeleteRecentSearches() {
+/** Returns a function that deletes the recent searches and offers to restore the `queries` that it is given. */
+export function useClearRecentSearches() {
+  const { t } = useTranslation('search');
   const { searchDatabase } = useServices();
-  return useMutation({ mutationFn: () => deleteRecentSearches(searchDatabase) }).mutate;
+  const showUndoToast = useUndoToast();
+
+  return useMutation({
+    async mutationFn(queries: string[]) {
+      await deleteRecentSearches(searchDatabase);
+      showUndoToast(t('recent.cleared'), () => saveRecentSearches(searchDatabase, queries));
+    },
+  }).mutate;
 }

@@ -42,12 +42,12 @@ function writeBatch(database: Database, entryKey: number, pages: PageText[]): Pr
   const textRows = pages.map(({ page, text }) => [getPageKey(entryKey, page), text.replaceAll('\0', ' ')] as const);
   // The trailing space completes a trigram for the last two characters of the page.
   const indexRows = textRows.map(([pageKey, text]) => [pageKey, `${foldText(text)} `] as const);
-  const characters = new Set(indexRows.map(([, foldedText]) => foldedText).join(''));
 
   return database.runTransaction([], async ({ runQuery }) => {
     const selectRows = 'SELECT value ->> 0, value ->> 1 FROM json_each(?)';
     await runQuery(`INSERT INTO pageTexts (pageKey, text) ${selectRows}`, [JSON.stringify(textRows)]);
     await runQuery(`INSERT INTO pageIndex (rowid, foldedText) ${selectRows}`, [JSON.stringify(indexRows)]);
+    const characters = new Set(indexRows.map(([, foldedText]) => foldedText).join(''));
     await runQuery('INSERT OR IGNORE INTO indexedCharacters SELECT value FROM json_each(?)', [
       JSON.stringify([...characters]),
     ]);

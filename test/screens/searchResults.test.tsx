@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { PDF_VIEWER_TEST_ID } from '@/test/fakes/pdfViewer';
@@ -143,7 +143,7 @@ describe('recent searches', () => {
 });
 
 describe('Coptic letter panel', () => {
-  const emitKeyboardEvent = (eventName) => act(() => DeviceEventEmitter.emit(eventName, { endCoordinates: {} }));
+  const emitKeyboardEvent = (eventName) => DeviceEventEmitter.emit(eventName, { endCoordinates: {} });
 
   beforeEach(async () => {
     await renderSearch();
