@@ -4,6 +4,7 @@ const TEXT_COLORS = ['textPrimary', 'textSecondary', 'accent', 'error', 'success
 const BACKGROUND_COLORS = ['background', 'surface', 'surfaceVariant', 'accentContainer'];
 const COLOR_PAIRS = [
   ...TEXT_COLORS.flatMap((textColor) => BACKGROUND_COLORS.map((backgroundColor) => [textColor, backgroundColor])),
+  ['textPrimary', 'highlight'],
   ['onAccent', 'accent'],
   ['onAccent', 'error'],
 ];

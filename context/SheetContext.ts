@@ -4,5 +4,12 @@ import { createContext } from 'react';
 export const SheetHostContext = createContext<(() => () => void) | null>(null);
 SheetHostContext.displayName = 'SheetHostContext';
 
-/** True inside a sheet, whose text fields have to report their focus to it. */
-export const IsInSheetContext = createContext(false);
+export interface SheetBaseProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+}
+
+/** The enclosing sheet, or `null` outside one. */
+export const SheetContext = createContext<SheetBaseProps | null>(null);
+SheetContext.displayName = 'SheetContext';

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import type { SheetBaseProps } from '@/context/SheetContext';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
-import type { SheetHeaderProps } from './SheetHeader';
 
-interface ConfirmSheetProps extends SheetHeaderProps {
+interface ConfirmSheetProps extends SheetBaseProps {
   message: string;
   confirmLabel: string;
   isDestructive?: boolean;

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { getTextStyle, type TextVariant } from '@/constants/typography';
-import { IsInSheetContext } from '@/context/SheetContext';
+import { SheetContext } from '@/context/SheetContext';
 import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 import { getTextDirection } from '@/lib/i18n/bidi';
@@ -26,7 +26,7 @@ export function InputBox({ label, variant = 'body', hasError, leading, trailing,
   const { colors, isDark } = useTheme();
   const { direction } = useLocale();
   const [isFocused, setIsFocused] = useState(false);
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = use(SheetContext) ? BottomSheetTextInput : TextInput;
 
   const writingDirection = getTextDirection(props.value) ?? direction;
   const { lineHeight, ...fontStyle } = getTextStyle(variant, getParagraphScript(props.value || label));

@@ -1,10 +1,11 @@
+import type { SheetBaseProps } from '@/context/SheetContext';
+
 import { CardList } from './CardList';
 import { ChoiceRow } from './ChoiceRow';
 import type { SelectionProps } from './selection';
 import { Sheet } from './Sheet';
-import type { SheetHeaderProps } from './SheetHeader';
 
-type OptionSheetProps<Value extends string> = SheetHeaderProps & SelectionProps<Value>;
+type OptionSheetProps<Value extends string> = SheetBaseProps & SelectionProps<Value>;
 
 /** Selects one option and closes. */
 export function OptionSheet<Value extends string>({

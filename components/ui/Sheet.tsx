@@ -5,20 +5,20 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { RADIUS, SPACING } from '@/constants/layout';
-import { IsInSheetContext, SheetHostContext } from '@/context/SheetContext';
+import { SheetContext, SheetHostContext, type SheetBaseProps } from '@/context/SheetContext';
 import { ThemeContext } from '@/context/ThemeContext';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { useTheme } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
-import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { SheetHeader } from './SheetHeader';
 
 const MAX_SHEET_WIDTH = 560;
 const TALL_SNAP_POINTS = ['90%'];
 const ANIMATION_CONFIG = { duration: 250 };
 
-interface SheetProps extends SheetHeaderProps {
+interface SheetProps extends SheetBaseProps {
   /** Gives the sheet a fixed height, for a `SheetList`. By default it fits its content and scrolls when needed. */
   isTall?: boolean;
   /** 0 leaves the screen undimmed, for a sheet that previews a change on it. */
@@ -47,14 +47,6 @@ export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose
   useAndroidBackButton(closeSheet);
 
   const contentStyle = [styles.content, { paddingBottom: insets.bottom + SPACING.lg }];
-  const content = (
-    <ThemeContext value={themeName}>
-      <IsInSheetContext value>
-        <SheetHeader title={title} subtitle={subtitle} onClose={closeSheet} />
-        {children}
-      </IsInSheetContext>
-    </ThemeContext>
-  );
 
   return (
     <Portal>
@@ -68,34 +60,40 @@ export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
           <Pressable tabIndex={-1} onPress={closeSheet} style={styles.fill} />
         </Animated.View>
-        <View style={styles.column}>
-          <BottomSheet
-            ref={sheetRef}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animatedIndex={snapIndex}
-            animationConfigs={ANIMATION_CONFIG}
-            snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-            enableDynamicSizing={!isTall}
-            enablePanDownToClose
-            activeOffsetY={[-SPACING.sm, SPACING.sm]}
-            keyboardBlurBehavior="restore"
-            topInset={insets.top + SPACING.sm}
-            handleComponent={null}
-            backgroundComponent={null}
-            style={[styles.sheet, { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.outline}` }]}
-            onClose={onClose}
-          >
-            {isTall ? (
-              <View style={[styles.fill, contentStyle]}>{content}</View>
-            ) : (
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
-                {content}
-              </BottomSheetScrollView>
-            )}
-          </BottomSheet>
-        </View>
+        <ThemeContext value={themeName}>
+          <SheetContext value={{ title, subtitle, onClose: closeSheet }}>
+            <View style={styles.column}>
+              <BottomSheet
+                ref={sheetRef}
+                accessible={false}
+                accessibilityRole={null}
+                accessibilityLabel={null}
+                animatedIndex={snapIndex}
+                animationConfigs={ANIMATION_CONFIG}
+                snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+                enableDynamicSizing={!isTall}
+                enablePanDownToClose
+                // The library holds a draggable list at offset 0 while the sheet opens, which defeats `initialScrollIndex`.
+                enableContentPanningGesture={!isTall}
+                activeOffsetY={[-SPACING.sm, SPACING.sm]}
+                keyboardBlurBehavior="restore"
+                topInset={insets.top + SPACING.sm}
+                handleComponent={SheetHeader}
+                backgroundComponent={null}
+                style={[styles.sheet, { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.outline}` }]}
+                onClose={onClose}
+              >
+                {isTall ? (
+                  <View style={[styles.fill, contentStyle]}>{children}</View>
+                ) : (
+                  <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+                    {children}
+                  </BottomSheetScrollView>
+                )}
+              </BottomSheet>
+            </View>
+          </SheetContext>
+        </ThemeContext>
       </View>
     </Portal>
   );

@@ -4,23 +4,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { SheetContext } from '@/context/SheetContext';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-export interface SheetHeaderProps {
-  title: string;
-  subtitle?: string;
-  onClose: () => void;
-}
-
-export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
+/** The part of a sheet that stays in view and drags it. The library renders it, so its props come from context. */
+export function SheetHeader() {
+  const { title, subtitle, onClose } = useRequiredContext(SheetContext);
   const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
-    <View>
+    <View style={styles.header}>
       <View style={[styles.handle, { backgroundColor: colors.outline }]} />
       <View style={styles.row}>
         <View style={styles.text}>
@@ -40,6 +38,7 @@ export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
 }
 
 const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   handle: { alignSelf: 'center', width: 36, height: 4, marginVertical: SPACING.sm, borderRadius: RADIUS.pill },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
