@@ -2,12 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
-import { BackButton } from '@/components/navigation/BackButton';
 import { navigateBack } from '@/components/navigation/routes';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { SettingsPage } from '@/components/settings/SettingsPage';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SPACING } from '@/constants/layout';
 import { useLinkCodeForm } from '@/hooks/sync/useLinkCodeForm';
 import { useToast } from '@/hooks/useToast';
 
@@ -28,19 +25,15 @@ export function LinkDeviceScreen() {
   const options = SEGMENTS.map((value) => ({ value, label: t(`link.segments.${value}`) }));
 
   return (
-    <Screen>
-      <ScreenHeader title={t('link.title')} leading={<BackButton />} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <ScreenScrollView contentContainerStyle={styles.content}>
-          <SegmentedControl options={options} value={segment} onChange={setSegment} />
-          {segment === 'ownCode' ? <LinkCodePanel /> : <LinkCodeForm form={form} />}
-        </ScreenScrollView>
-      </KeyboardAvoidingView>
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <SettingsPage title={t('link.title')}>
+        <SegmentedControl options={options} value={segment} onChange={setSegment} />
+        {segment === 'ownCode' ? <LinkCodePanel /> : <LinkCodeForm form={form} />}
+      </SettingsPage>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { gap: SPACING.lg },
 });

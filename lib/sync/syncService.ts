@@ -38,7 +38,7 @@ export interface SyncService {
   stop(): Promise<void>;
 }
 
-export function startSyncService(services: CoreServices, createSyncStore = createServerSyncStore): SyncService {
+export function startSyncService(services: CoreServices): SyncService {
   const { logger, settings, userDatabase } = services;
   const initialStatus = settings.getState().syncEnabled ? 'syncing' : 'off';
   const state = createStore<SyncState>(() => ({ status: initialStatus, lastSyncedAt: null }));
@@ -57,16 +57,22 @@ export function startSyncService(services: CoreServices, createSyncStore = creat
   }
 
   function connectStore(syncKey: Uint8Array) {
-    return createSyncStore(services, syncKey, requestController.signal);
+    return createServerSyncStore(services, syncKey, requestController.signal);
+  }
+
+  async function loadLastSyncTime(): Promise<void> {
+    state.setState({ lastSyncedAt: (await getCheckpoint(userDatabase)).lastSyncedAt });
   }
 
   async function syncAndUpdateState(): Promise<void> {
     try {
+      await loadLastSyncTime();
       const status = await runSync(services, (syncKey) => {
         state.setState({ status: 'syncing' });
         return connectStore(syncKey);
       });
-      state.setState({ status, lastSyncedAt: (await getCheckpoint(userDatabase)).lastSyncedAt });
+      await loadLastSyncTime();
+      state.setState({ status });
       scheduler.resetBackoff();
     } catch (error) {
       if (requestController.signal.aborted) return;

@@ -1,0 +1,185 @@
+import { listFavoriteBookIds, setFavorite } from '@/lib/annotations/favoriteRepository';
+import { createTestServices } from '@/test/fakes/platform';
+import { createFakeSyncServer, createRefusalResponse } from '@/test/fakes/syncServer';
+import { waitUntil } from '@/test/support/waitUntil';
+
+import { parseLinkCode } from './linkCode';
+import { startSyncService } from './syncService';
+
+const OTHER_SECRET = 'ab'.repeat(32);
+let server, phone, runningServices;
+
+/** Passing a returned device relaunches on its storage. */
+async function launchDevice(overrides) {
+  const services = await createTestServices({ fetch: server.fetch, ...overrides });
+  const sync = startSyncService(services);
+  runningServices.push(sync);
+  return { ...services, sync };
+}
+
+async function listFavorites(device) {
+  return (await listFavoriteBookIds(device.userDatabase)).sort();
+}
+
+beforeEach(async () => {
+  server = createFakeSyncServer();
+  runningServices = [];
+  phone = await launchDevice();
+  await setFavorite(phone.userDatabase, 'agpeya', true);
+});
+
+afterEach(() => Promise.all(runningServices.map((sync) => sync.stop())));
+
+describe('while sync is off', () => {
+  it('sends no request', async () => {
+    expect(await phone.sync.syncNow()).toBe('off');
+    expect(server.handleSyncRequest).not.toHaveBeenCalled();
+  });
+
+  it('creates a 256-bit key when it is turned on', async () => {
+    await phone.sync.enableSync();
+
+    expect(await phone.cloudAccount.readSecret()).toMatch(/^[0-9a-f]{64}$/);
+  });
+
+  it.each([
+    ['fails', () => Promise.reject(new Error('The keychain is locked'))],
+    ['returns a damaged key', () => Promise.resolve('abcd')],
+  ])('creates no key when the read %s', async (_description, readSecret) => {
+    jest.spyOn(phone.cloudAccount, 'readSecret').mockImplementationOnce(readSecret);
+
+    await expect(phone.sync.enableSync()).rejects.toThrow();
+
+    expect(await phone.cloudAccount.readSecret()).toBeNull();
+    expect(phone.settings.getState().syncEnabled).toBe(false);
+  });
+});
+
+describe('while sync is on', () => {
+  beforeEach(async () => {
+    await phone.sync.enableSync();
+    server.handleSyncRequest.mockClear();
+  });
+
+  async function enableSecondDevice() {
+    const tablet = await launchDevice({ cloudAccount: phone.cloudAccount });
+    await tablet.sync.enableSync();
+    return tablet;
+  }
+
+  it('shares records with a device on the same account', async () => {
+    expect(await listFavorites(await enableSecondDevice())).toEqual(['agpeya']);
+  });
+
+  it('merges both ways when a device that already syncs is linked by code', async () => {
+    const tablet = await launchDevice();
+    await setFavorite(tablet.userDatabase, 'synaxarium', true);
+    await tablet.sync.enableSync();
+
+    await tablet.sync.linkDevice(parseLinkCode(await phone.sync.getLinkCode()).syncKey);
+    await phone.sync.syncNow();
+
+    expect(await listFavorites(phone)).toEqual(['agpeya', 'synaxarium']);
+    expect(await listFavorites(tablet)).toEqual(['agpeya', 'synaxarium']);
+  });
+
+  it('pushes at launch a change made before the app was killed', async () => {
+    await phone.sync.stop();
+    await setFavorite(phone.userDatabase, 'synaxarium', true);
+
+    const { sync } = await launchDevice(phone);
+    await waitUntil(() => sync.state.getState().status === 'synced');
+
+    expect(server.countRecords()).toBe(2);
+  });
+
+  it.each([
+    ['signedOut', () => phone.cloudAccount.setSignedIn(false)],
+    ['keyChanged', () => phone.cloudAccount.writeSecret(OTHER_SECRET)],
+    ['keyMissing', () => phone.cloudAccount.writeSecret(null)],
+    ['offline', () => phone.network.setState({ isConnected: false })],
+  ])('sends no request with the status %s', async (expectedStatus, changeDevice) => {
+    await changeDevice();
+
+    expect(await phone.sync.syncNow()).toBe(expectedStatus);
+    expect(server.handleSyncRequest).not.toHaveBeenCalled();
+  });
+
+  it('still asks about a key that changed while it was off', async () => {
+    await phone.sync.disableSync();
+    await phone.cloudAccount.writeSecret(OTHER_SECRET);
+
+    expect(await phone.sync.enableSync()).toBe('keyChanged');
+  });
+
+  it.each([OTHER_SECRET, null])('uploads everything once the reader accepts the secret %s', async (secret) => {
+    await phone.cloudAccount.writeSecret(secret);
+
+    await phone.sync.acceptAccountKey();
+
+    expect(await listFavorites(await enableSecondDevice())).toEqual(['agpeya']);
+  });
+
+  it.each([
+    ['failed', 'a proxy error page', () => new Response('<html>', { status: 502 })],
+    ['failed', "a captive portal's page", () => new Response('<html>', { status: 200 })],
+    ['failed', 'a 410 from another server', () => new Response('Gone', { status: 410 })],
+    ['failed', 'a rate limit', () => createRefusalResponse('rate-limited', { 'Retry-After': '60' })],
+    ['full', 'a full namespace', () => createRefusalResponse('namespace-full')],
+  ])('reports %s after %s', async (expectedStatus, _description, createResponse) => {
+    server.handleSyncRequest.mockImplementationOnce(createResponse);
+
+    expect(await phone.sync.syncNow()).toBe(expectedStatus);
+  });
+
+  it('reports the last sync although the first one after a launch fails', async () => {
+    const { lastSyncedAt } = phone.sync.state.getState();
+    server.handleSyncRequest.mockRejectedValue(new TypeError('Connection refused'));
+
+    const { sync } = await launchDevice(phone);
+    await sync.syncNow();
+
+    expect(sync.state.getState()).toEqual({ status: 'failed', lastSyncedAt });
+  });
+
+  it('turns off without waiting for a request, and keeps the local data', async () => {
+    server.handleSyncRequest.mockReturnValue(new Promise(() => undefined));
+    void phone.sync.syncNow();
+    await waitUntil(() => server.handleSyncRequest.mock.calls.length > 0);
+    void phone.sync.syncNow();
+
+    const status = await phone.sync.disableSync();
+
+    expect(status).toBe('off');
+    expect(server.handleSyncRequest).toHaveBeenCalledTimes(1);
+    expect(await listFavorites(phone)).toEqual(['agpeya']);
+  });
+
+  it('makes another device turn off, keep its data and upload nothing after an erase', async () => {
+    const tablet = await enableSecondDevice();
+    await phone.sync.eraseSyncedData();
+    await setFavorite(tablet.userDatabase, 'synaxarium', true);
+
+    const status = await tablet.sync.syncNow();
+
+    expect(status).toBe('erased');
+    expect(tablet.settings.getState().syncEnabled).toBe(false);
+    expect(await listFavorites(tablet)).toEqual(['agpeya', 'synaxarium']);
+    expect(server.countRecords()).toBe(0);
+  });
+
+  it('uploads everything when it is turned on again after an erase', async () => {
+    await phone.sync.eraseSyncedData();
+
+    expect(await phone.sync.enableSync()).toBe('synced');
+    expect(server.countRecords()).toBe(1);
+  });
+
+  it('stays on when an erase fails', async () => {
+    server.handleSyncRequest.mockRejectedValueOnce(new TypeError('Connection refused'));
+
+    await expect(phone.sync.eraseSyncedData()).rejects.toThrow('Connection refused');
+
+    expect(phone.settings.getState().syncEnabled).toBe(true);
+  });
+});
