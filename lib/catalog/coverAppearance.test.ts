@@ -1,6 +1,6 @@
 import { createBook } from '@/test/factories/book';
 
-import { getBindingColor, getTintColor, selectCoverFit } from './coverAppearance';
+import { getBindingColor, getPaddingColor, getTintColor, selectCoverFit } from './coverAppearance';
 
 it.each([
   ['an A4 page', 210 / 297, 'crop'],
@@ -9,6 +9,14 @@ it.each([
   ['a slide', 16 / 9, 'inset'],
 ])('fits %s without cutting its text', (_description, aspectRatio, expectedFit) => {
   expect(selectCoverFit(aspectRatio)).toBe(expectedFit);
+});
+
+it('pads a white page with pure white', () => {
+  expect(getPaddingColor(createBook({ coverColor: '#f8f8f8' }))).toBe('#FFFFFF');
+});
+
+it('does not typeset gold lettering on a light cover color', () => {
+  expect(getBindingColor(createBook({ coverColor: '#e8b848' }))).toBe(getBindingColor(createBook()));
 });
 
 it("tints with the cover's color", () => {

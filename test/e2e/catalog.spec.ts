@@ -1,13 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { Book } from '@/lib/catalog/book';
-import { createLocale } from '@/lib/i18n/createLocale';
 import { stripIsolates } from '@/test/support/stripIsolates';
 
 import { checkFacetOption, closeFacetSheet } from './steps/catalog';
 import { expect, test } from './support/fixtures';
-
-const { t } = createLocale('en').i18n;
+import { translateToEnglish as t } from './support/translateToEnglish';
 
 async function fetchManifestBooks(serverUrl: string): Promise<Book[]> {
   const response = await fetch(`${serverUrl}/v1/catalog`);

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ANIMATION_DURATION_MS } from '@/constants/layout';
 import { useServices } from '@/hooks/useServices';
 import type { BookSummary } from '@/lib/catalog/book';
-import { getBindingColor, selectCoverFit } from '@/lib/catalog/coverAppearance';
+import { getPaddingColor, selectCoverFit } from '@/lib/catalog/coverAppearance';
 
 import { TypesetCover } from './TypesetCover';
 
@@ -38,7 +38,7 @@ export function CoverImage({ book, width, uri }: CoverImageProps) {
       style={
         fit === 'inset'
           ? { width: '100%', aspectRatio }
-          : [StyleSheet.absoluteFill, { backgroundColor: book.coverColor ?? getBindingColor(book) }]
+          : [StyleSheet.absoluteFill, { backgroundColor: getPaddingColor(book) }]
       }
     />
   );

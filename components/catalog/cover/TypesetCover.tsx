@@ -8,10 +8,14 @@ import { BRAND_COLORS } from '@/constants/colors';
 import type { BookSummary } from '@/lib/catalog/book';
 import { getBindingColor } from '@/lib/catalog/coverAppearance';
 
+import { getMaxTitleScale } from '../titleScale';
+
 const SHADING_COLORS = ['#00000000', '#00000059'] as const;
 
 /** The cover width at which the title has its variant's own size. */
-const REFERENCE_WIDTH = 140;
+const REFERENCE_WIDTH = 125;
+/** The part of the cover's width that is inside the frame. */
+const TITLE_WIDTH_FRACTION = 0.74;
 /** On a narrower cover the title would be illegible. */
 const MIN_TITLED_WIDTH = 64;
 
@@ -33,7 +37,7 @@ export function TypesetCover({ book, width, illustration }: TypesetCoverProps) {
           <AppText
             variant="bookTitleSmall"
             align="center"
-            scale={width / REFERENCE_WIDTH}
+            scale={Math.min(width / REFERENCE_WIDTH, getMaxTitleScale(book.title, width * TITLE_WIDTH_FRACTION))}
             allowFontScaling={false}
             numberOfLines={illustration ? 2 : 4}
             style={styles.title}

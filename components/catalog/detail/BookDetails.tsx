@@ -12,25 +12,27 @@ import { useReadingStates } from '@/hooks/reading/useReadingStates';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Book } from '@/lib/catalog/book';
 import { isInProgress } from '@/lib/catalog/homeShelves';
+import { clampNumber } from '@/lib/clampNumber';
 
 import { BookCover } from '../BookCover';
 import { ReadingProgress } from '../ReadingProgress';
 import { BookFacts } from './BookFacts';
 import { BookHeading } from './BookHeading';
 
-export const COVER_WIDTH = 144;
-const MAX_WIDE_COVER_WIDTH = 300;
+const MIN_COVER_WIDTH = 104;
+const MAX_COVER_WIDTH = 300;
 
 /** The cover above the details on a phone, and beside them on a tablet. */
 export function BookDetails({ book, isUnpublished }: { book: Book; isUnpublished: boolean }) {
   const { t } = useTranslation(['catalog', 'common']);
-  const { width, isWide } = useWindowLayout();
+  const { width, height, isWide } = useWindowLayout();
+  const coverWidth = clampNumber(Math.round(isWide ? width / 4 : height / 5), MIN_COVER_WIDTH, MAX_COVER_WIDTH);
   const readingState = useReadingStates().data?.find(({ bookId }) => bookId === book.id);
 
   return (
     <ScreenScrollView contentContainerStyle={isWide && styles.twoColumns}>
       <View style={styles.cover}>
-        <BookCover book={book} width={isWide ? Math.min(Math.round(width / 4), MAX_WIDE_COVER_WIDTH) : COVER_WIDTH} />
+        <BookCover book={book} width={coverWidth} />
       </View>
       <View style={[styles.details, isWide && styles.fill]}>
         <BookHeading book={book} />
@@ -57,7 +59,7 @@ const styles = StyleSheet.create({
   twoColumns: {
     flexDirection: 'row',
     gap: 2 * SPACING.xxl,
-    maxWidth: MAX_WIDE_COVER_WIDTH + MAX_CONTENT_WIDTH,
+    maxWidth: MAX_COVER_WIDTH + MAX_CONTENT_WIDTH,
     paddingTop: 2 * SPACING.xl,
   },
   cover: { alignItems: 'center', paddingVertical: SPACING.xs },

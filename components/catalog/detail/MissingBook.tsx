@@ -2,18 +2,15 @@ import BookX from 'lucide-react-native/icons/book-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { BrowseLibraryButton } from '@/components/navigation/BrowseLibraryButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { SPACING } from '@/constants/layout';
 import { useCatalogStatus } from '@/hooks/catalog/useCatalogInfo';
 import { useCatalogRefresh } from '@/hooks/catalog/useCatalogRefresh';
-import { getCoverHeight } from '@/lib/catalog/coverAppearance';
 
 import { CatalogPlaceholder } from '../CatalogPlaceholder';
-import { openLibrary } from '../openLibrary';
-import { COVER_WIDTH } from './BookDetails';
 
 /** For a book that is neither cached nor downloaded. A link can name one that a running refresh is about to add. */
 export function MissingBook() {
@@ -25,7 +22,7 @@ export function MissingBook() {
   if (status === 'loading' || isFetching) {
     return (
       <Skeleton style={styles.skeleton}>
-        <SkeletonBlock width={COVER_WIDTH} height={getCoverHeight(COVER_WIDTH)} />
+        <SkeletonBlock width={160} height={240} />
         <SkeletonBlock width={240} height={24} />
         <SkeletonBlock width={140} height={14} />
       </Skeleton>
@@ -34,7 +31,7 @@ export function MissingBook() {
   return (
     <ScreenScrollView>
       <EmptyState icon={BookX} title={t('common:bookUnavailable')} message={t('detail.unpublishedMessage')}>
-        <Button label={t('common:actions.browseLibrary')} onPress={() => openLibrary()} />
+        <BrowseLibraryButton />
       </EmptyState>
     </ScreenScrollView>
   );

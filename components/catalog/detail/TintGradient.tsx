@@ -12,5 +12,5 @@ export function TintGradient({ book }: { book: Book }) {
 }
 
 const styles = StyleSheet.create({
-  gradient: { position: 'absolute', top: 0, start: 0, end: 0, height: 340 },
+  gradient: { position: 'absolute', top: 0, start: 0, end: 0, height: '44%' },
 });

@@ -12,7 +12,7 @@ import type { BookInProgress } from '@/lib/catalog/homeShelves';
 
 import { BookCover } from '../BookCover';
 import { ReadingProgress } from '../ReadingProgress';
-import { NEXT_ITEM_VISIBLE_WIDTH } from './Shelf';
+import { SCROLL_HINT_WIDTH } from './Shelf';
 
 const COVER_WIDTH = 76;
 /** In dp of unscaled text. */
@@ -22,7 +22,7 @@ export function ContinueReadingCard({ book, state, isOnlyCard }: BookInProgress 
   const { t } = useTranslation('catalog');
   const { fontScale, isStacked } = useWindowLayout();
   const { contentWidth } = useGridLayout();
-  const availableWidth = isOnlyCard ? contentWidth : contentWidth - NEXT_ITEM_VISIBLE_WIDTH;
+  const availableWidth = isOnlyCard ? contentWidth : contentWidth - SCROLL_HINT_WIDTH - SPACING.lg;
 
   return (
     <Touchable

@@ -9,8 +9,8 @@ import type { Book } from '@/lib/catalog/book';
 
 import { BookTile } from '../BookTile';
 
-/** How much of the next item shows at the edge of a shelf, as a sign that it scrolls. */
-export const NEXT_ITEM_VISIBLE_WIDTH = 24;
+/** Taken from the items that fill a shelf, so that part of the next one shows that it scrolls. */
+export const SCROLL_HINT_WIDTH = 12;
 
 interface ShelfProps {
   /** The shelf returns to its start when this changes, so that the book just read is in view. */
@@ -21,8 +21,8 @@ interface ShelfProps {
 /** A short row that scrolls to the screen's edges. A horizontal FlatList would miscalculate right-to-left offsets. */
 export function Shelf({ firstBookId, children }: ShelfProps) {
   const { direction } = useLocale();
-  const { gutter } = useWindowLayout();
-  const { gap } = useGridLayout();
+  const { gutter, isWide } = useWindowLayout();
+  const gap = isWide ? SPACING.xl : SPACING.md;
 
   return (
     <ScrollView
@@ -39,7 +39,7 @@ export function Shelf({ firstBookId, children }: ShelfProps) {
 
 export function BookShelf({ books }: { books: Book[] }) {
   const { columnCount, tileWidth } = useGridLayout();
-  const width = tileWidth - Math.round(NEXT_ITEM_VISIBLE_WIDTH / columnCount);
+  const width = tileWidth - Math.round(SCROLL_HINT_WIDTH / columnCount);
 
   return (
     <Shelf firstBookId={books[0]?.id}>

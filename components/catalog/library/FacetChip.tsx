@@ -16,6 +16,7 @@ export function FacetChip({ facet, library }: { facet: Facet; library: Library }
   const [isOpen, setIsOpen] = useState(false);
   const name = t(`filters.${facet}`);
   const selectedCount = library.filter.selection[facet].length;
+  const isActive = selectedCount > 0;
   const closeSheet = () => setIsOpen(false);
 
   function openSheet() {
@@ -26,9 +27,9 @@ export function FacetChip({ facet, library }: { facet: Facet; library: Library }
   return (
     <>
       <Chip
-        label={selectedCount > 0 ? t('filters.activeLabel', { name, selectedCount }) : name}
-        isActive={selectedCount > 0}
-        trailingIcon={ChevronDown}
+        label={isActive ? t('filters.activeLabel', { name, selectedCount }) : name}
+        isActive={isActive}
+        trailingIcon={isActive ? undefined : ChevronDown}
         onPress={openSheet}
       />
       {isOpen && (

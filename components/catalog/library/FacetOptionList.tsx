@@ -27,6 +27,7 @@ export function FacetOptionList({ facet, library, onDone }: FacetOptionListProps
   const { isStacked } = useWindowLayout();
   const [authorQuery, setAuthorQuery] = useState('');
   const { selection } = library.filter;
+  const matchCount = library.books.length;
 
   // The id of an author option is the folded name.
   const matchesQuery = createQueryMatcher(authorQuery);
@@ -62,7 +63,7 @@ export function FacetOptionList({ facet, library, onDone }: FacetOptionListProps
           />
         )}
         <Button
-          label={t('filters.showBooks', { count: library.books.length })}
+          label={matchCount > 0 ? t('filters.showBooks', { count: matchCount }) : t('filters.done')}
           onPress={onDone}
           style={styles.doneButton}
         />

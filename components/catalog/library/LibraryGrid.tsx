@@ -40,6 +40,7 @@ export function LibraryGrid({ initialSelection }: { initialSelection: FacetSelec
       numColumns={columnCount}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
+      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={<CatalogRefreshControl />}

@@ -1,6 +1,13 @@
 import { checkFacetOption, closeFacetSheet } from '../steps/catalog';
+import { expectCurrentPage, goToPage } from '../steps/reader';
 import { expect } from '../support/fixtures';
 import type { Scenario } from './scenario';
+
+const COVERLESS_BOOKS = [
+  { id: 'agpeya', title: 'الأجبية المقدسة', language: 'ar' },
+  { id: 'euchologion', title: 'Ⲡⲓϫⲱⲙ ⲛ̀ⲧⲉ Ⲛⲓⲉⲩⲭⲏ', language: 'cop' },
+  { id: 'history', title: 'Kirchengeschichte Ägyptens von den Anfängen bis zur Gegenwart', language: 'de' },
+] as const;
 
 export const browseLibrary: Scenario = async ({ device, page, t, inspectState }) => {
   await device.launchApp();
@@ -75,13 +82,7 @@ export const loadFirstCatalog: Scenario = async ({ device, page, faultServer, t,
   await expect(page.getByText(t('catalog:status.empty.title'))).toBeVisible();
   await inspectState('home-empty');
 
-  faultServer.publishBook({ id: 'agpeya', title: 'الأجبية المقدسة', language: 'ar' });
-  faultServer.publishBook({ id: 'euchologion', title: 'Ⲡⲓϫⲱⲙ ⲛ̀ⲧⲉ Ⲛⲓⲉⲩⲭⲏ', language: 'cop' });
-  faultServer.publishBook({
-    id: 'history',
-    title: 'Kirchengeschichte Ägyptens von den Anfängen bis zur Gegenwart',
-    language: 'de',
-  });
+  for (const book of COVERLESS_BOOKS) faultServer.publishBook({ ...book, omitOptionalFields: true });
   faultServer.publishBook({ id: 'sayings', title: 'Sayings of the Desert Fathers', pageTexts: ['', ''] });
   faultServer.setFault({ type: 'notFound' }, { pathPattern: 'cover' });
   await page.getByRole('button', { name: t('catalog:refresh.action') }).click();
@@ -91,4 +92,35 @@ export const loadFirstCatalog: Scenario = async ({ device, page, faultServer, t,
   await page.getByRole('button', { name: 'Sayings of the Desert Fathers' }).click();
   await page.getByText(t('catalog:detail.notSearchableMessage')).scrollIntoViewIfNeeded();
   await inspectState('detail-not-searchable');
+
+  await page.getByRole('button', { name: t('downloads:actions.download'), exact: true }).click();
+  await expect(page.getByRole('button', { name: t('downloads:actions.removeDownload') })).toBeVisible();
+  await inspectState('detail-downloaded');
+
+  faultServer.unpublishBook('sayings');
+  await device.relaunchApp('/book/sayings');
+  await page.getByText(t('catalog:detail.unpublishedDownloadMessage')).scrollIntoViewIfNeeded();
+  await inspectState('detail-unpublished');
+};
+
+export const returnToHome: Scenario = async ({ device, page, t, inspectState }) => {
+  async function closeReaderAtPage(pageNumber: number) {
+    await expectCurrentPage(page, 1, t);
+    await goToPage(page, pageNumber, t);
+    await page.getByRole('button', { name: t('actions.back'), exact: true }).click();
+  }
+
+  await device.launchApp({ path: '/reader/desert-fathers-ar' });
+  await closeReaderAtPage(30);
+  await page.getByRole('button', { name: 'The Coptic Year' }).click();
+  await page.getByRole('button', { name: t('downloads:actions.read'), exact: true }).click();
+  await closeReaderAtPage(37);
+  await expect(
+    page.getByRole('progressbar', { name: t('catalog:book.readingPosition', { page: 37, pageCount: 114 }) }),
+  ).toBeVisible();
+  await inspectState('detail-in-progress');
+
+  await page.getByRole('button', { name: t('actions.back') }).click();
+  await expect(page.getByRole('heading', { name: t('catalog:home.continueReading') })).toBeVisible();
+  await inspectState('home');
 };
