@@ -32,7 +32,7 @@ it('inverts with a blended overlay on iOS and with a filter on Android', () => {
           pointerEvents: 'none',
         }),
       },
-      android: { filter: [{ invert: 1 }] },
+      android: { filter: [{ invert: 1 }, { hueRotate: '180deg' }] },
     }),
   );
 });

@@ -17,6 +17,7 @@ export function InversionView({ isInverted, children }: InversionViewProps) {
 
 const styles = StyleSheet.create({
   wrapper: { flex: 1, isolation: 'isolate' },
-  filter: { filter: [{ invert: 1 }] },
+  // The rotation restores each hue, so red rubrics stay red.
+  filter: { filter: [{ invert: 1 }, { hueRotate: '180deg' }] },
   overlay: { backgroundColor: 'white', mixBlendMode: 'difference', pointerEvents: 'none' },
 });

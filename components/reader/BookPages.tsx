@@ -10,6 +10,7 @@ import { VIEWER_BACKGROUND_COLOR } from '@/constants/reader';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSettings';
 import { useTheme } from '@/hooks/useTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { getPageDirection } from '@/lib/catalog/book';
 import type { PdfViewerProps } from '@/lib/reading/readerPlatform';
 import { parseWebLink, type WebLink } from '@/lib/reading/webLink';
@@ -27,6 +28,7 @@ export function BookPages({ viewerRef, file, page, onLoad, onPageChange, onTap }
   const { t } = useTranslation(['reader', 'common']);
   const { DirectionView, PdfViewer, logger } = useServices();
   const { colors } = useTheme();
+  const { insets } = useWindowLayout();
   const scrollMode = useSetting('scrollMode');
   const [isLoaded, setIsLoaded] = useState(false);
   const [webLink, setWebLink] = useState<WebLink | null>(null);
@@ -35,7 +37,7 @@ export function BookPages({ viewerRef, file, page, onLoad, onPageChange, onTap }
   return (
     <>
       <PageTint>
-        <Screen style={styles.background}>
+        <Screen style={[styles.background, { paddingBottom: insets.bottom }]}>
           <DirectionView direction="ltr" style={styles.viewer}>
             <PdfViewer
               key={scrollMode}

@@ -1,7 +1,12 @@
 import { View, type ViewProps } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
+import { ANIMATION_DURATION_MS } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+const FADE_IN = FadeIn.duration(ANIMATION_DURATION_MS);
+const FADE_OUT = FadeOut.duration(ANIMATION_DURATION_MS);
 
 /** A surface along the top or bottom `edge` of the screen, whose content stays inside the safe area. */
 export function Toolbar({ edge, ...viewProps }: ViewProps & { edge: 'top' | 'bottom' }) {
@@ -9,7 +14,9 @@ export function Toolbar({ edge, ...viewProps }: ViewProps & { edge: 'top' | 'bot
   const { insets } = useWindowLayout();
 
   return (
-    <View
+    <Animated.View
+      entering={FADE_IN}
+      exiting={FADE_OUT}
       style={[
         { backgroundColor: colors.surface, borderColor: colors.outline },
         { paddingStart: insets.start, paddingEnd: insets.end },
@@ -19,6 +26,6 @@ export function Toolbar({ edge, ...viewProps }: ViewProps & { edge: 'top' | 'bot
       ]}
     >
       <View {...viewProps} />
-    </View>
+    </Animated.View>
   );
 }

@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, FadeOut, LayoutAnimationConfig } from 'react-native-reanimated';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { ANIMATION_DURATION_MS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-
-const FADE_IN = FadeIn.duration(ANIMATION_DURATION_MS);
-const FADE_OUT = FadeOut.duration(ANIMATION_DURATION_MS);
 
 interface ToolbarOverlayProps {
   isVisible: boolean;
@@ -34,9 +31,7 @@ export function ToolbarOverlay({ isVisible, page, pageCount, onShow, children }:
     <LayoutAnimationConfig skipEntering skipExiting>
       <View collapsable={false} style={[StyleSheet.absoluteFill, styles.overlay]}>
         {isVisible ? (
-          <Animated.View entering={FADE_IN} exiting={FADE_OUT} style={[styles.toolbars, styles.overlay]}>
-            {children}
-          </Animated.View>
+          children
         ) : (
           <Touchable aria-label={t('showToolbars')} onPress={onShow} style={[styles.button, { bottom: insets.bottom }]}>
             <AppText
@@ -55,8 +50,7 @@ export function ToolbarOverlay({ isVisible, page, pageCount, onShow, children }:
 }
 
 const styles = StyleSheet.create({
-  overlay: { pointerEvents: 'box-none' },
-  toolbars: { flex: 1, justifyContent: 'space-between' },
+  overlay: { justifyContent: 'space-between', pointerEvents: 'box-none' },
   button: { position: 'absolute', alignSelf: 'center', justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   indicator: {
     paddingHorizontal: SPACING.md,

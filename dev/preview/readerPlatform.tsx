@@ -2,8 +2,9 @@ import type { BrightnessControl, InversionViewProps, ReaderPlatform } from '@/li
 
 import { PdfViewer } from './pdf/PdfViewer';
 
+/** Applies the same filter as Android. */
 function InversionView({ isInverted, children }: InversionViewProps) {
-  const filter = isInverted ? 'invert(1)' : 'none';
+  const filter = isInverted ? 'invert(1) hue-rotate(180deg)' : 'none';
   return <div style={{ display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0, filter }}>{children}</div>;
 }
 

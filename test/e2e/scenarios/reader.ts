@@ -30,13 +30,13 @@ export const navigateBook: Scenario = async (context) => {
   await getButton(context, 'reader:goToPage.submit').click();
   await inspectSheet(context, 'go-to-page');
 
-  await startDrag(getScrubber(page, t), 0.1, 0.6);
-  await inspectState('scrubbing');
-  await page.mouse.up();
-
   await tapPage(page);
   await expect(getScrubber(page, t)).toBeHidden();
   await inspectState('toolbars-hidden');
+
+  await getButton(context, 'reader:showToolbars').click();
+  await startDrag(getScrubber(page, t), 0.1, 0.6);
+  await inspectState('scrubbing');
 };
 
 export const switchThemes: Scenario = async (context) => {

@@ -1,10 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { createLocale } from '@/lib/i18n/createLocale';
-
+import { translateToEnglish } from '../support/translateToEnglish';
 import { waitUntilStill } from '../support/waitUntilStill';
-
-const translateToEnglish = createLocale('en').i18n.t;
 
 /** The canvas of a page that the viewer has finished drawing. */
 export function getRenderedPage(page: Page, pageNumber: number) {
