@@ -1,3 +1,4 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -20,7 +21,7 @@ import { HitsSkeleton } from './HitsSkeleton';
 import { QueryState } from './QueryState';
 import { ResultSummary } from './ResultSummary';
 
-const UNAVAILABLE_ICONS = { unsearchable: ScanText, offline: WifiOff, failed: TriangleAlert };
+const UNAVAILABLE_ICONS = { outdated: RefreshCw, unsearchable: ScanText, offline: WifiOff, failed: TriangleAlert };
 
 function UnavailableState({ reason }: { reason: keyof typeof UNAVAILABLE_ICONS }) {
   const { t } = useTranslation(['search', 'common']);

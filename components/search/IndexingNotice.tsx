@@ -78,7 +78,7 @@ export function IndexingNotice() {
 
   const phase = isConnected ? status.phase : 'offline';
   const failedBookCount = status.failedBookIds.size;
-  const coverage = t('indexing.coverage', { indexedCount: status.indexedBookIds.size, count: status.bookCount });
+  const coverage = t('indexing.coverage', { indexedCount: status.indexedBooksById.size, count: status.bookCount });
   const retryButton = (
     <Button label={t('common:actions.retry')} variant="text" size="small" onPress={indexing.retryFailedBooks} />
   );

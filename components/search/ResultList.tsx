@@ -7,7 +7,7 @@ import { CardListItem } from '@/components/ui/CardList';
 import { SPACING } from '@/constants/layout';
 import { useSaveRecentSearches } from '@/hooks/search/useRecentSearches';
 import { useListContentStyle } from '@/hooks/useContentStyle';
-import type { Book } from '@/lib/catalog/book';
+import type { BookSummary } from '@/lib/catalog/book';
 import { listResultRows, type ResultRow } from '@/lib/search/resultRows';
 import type { LibrarySearchResult } from '@/lib/search/searchLibrary';
 
@@ -31,20 +31,21 @@ export function ResultList({ result, notice, onInteract }: ResultListProps) {
   const contentStyle = useListContentStyle();
   const saveRecentSearches = useSaveRecentSearches();
   const [expandedBookIds, setExpandedBookIds] = useState<string[]>([]);
-  const [sheetBook, setSheetBook] = useState<Book | null>(null);
+  const [sheetBook, setSheetBook] = useState<BookSummary | null>(null);
   const listRef = useRef<FlatList<ResultRow>>(null);
   useScrollToTop(listRef);
 
   function selectRow(row: ResultRow) {
-    const { book } = row.group;
+    // `version` is left out because the catalog's can differ from that of the indexed download.
+    const { id, title, author } = row.group.book;
     Keyboard.dismiss();
     onInteract();
     saveRecentSearches([result.query]);
 
-    if (row.type === 'hit') openReader(book.id, row.hit.page);
-    else if (row.type === 'book') openBookDetail(book.id);
-    else if (row.type === 'expand') setExpandedBookIds([...expandedBookIds, book.id]);
-    else setSheetBook(book);
+    if (row.type === 'hit') openReader(id, row.hit.page);
+    else if (row.type === 'book') openBookDetail(id);
+    else if (row.type === 'expand') setExpandedBookIds([...expandedBookIds, id]);
+    else setSheetBook({ id, title, author });
   }
 
   return (

@@ -26,7 +26,7 @@ export const SearchContent = memo(function SearchContent({ query, onSelectQuery 
   const { t } = useTranslation('search');
   const { revision, isOutdated, freezeRevision, unfreezeRevision } = useSearchRevision(query);
   const result = usePageSearch(query, { revision });
-  const isIndexEmpty = useIndexingStatus((status) => status.phase !== 'starting' && status.indexedBookIds.size === 0);
+  const isIndexEmpty = useIndexingStatus((status) => status.phase !== 'starting' && status.indexedBooksById.size === 0);
 
   if (result && result.books.length > 0) {
     const updateButton = <Button label={t('results.update')} variant="text" size="small" onPress={unfreezeRevision} />;

@@ -3,22 +3,25 @@ import { useEffect } from 'react';
 import { useNetworkState } from '@/hooks/useNetworkState';
 import { useServices } from '@/hooks/useServices';
 import type { BookSummary } from '@/lib/catalog/book';
+import { hasSamePdf } from '@/lib/downloads/bookFile';
 
 import { useIndexingStatus } from './useIndexingStatus';
 
-export type BookIndexState = 'indexed' | 'indexing' | 'unsearchable' | 'offline' | 'failed';
+/** `outdated` means that the book was updated while it was open, so the index has the pages of another edition. */
+type BookIndexState = 'indexed' | 'outdated' | 'indexing' | 'unsearchable' | 'offline' | 'failed';
 
-/** Returns whether `book` can be searched, and has it indexed at once if it is not. */
+/** Returns whether `book` can be searched, and has it indexed if needed. Without a `version`, any edition matches. */
 export function useBookIndexState(book: BookSummary): BookIndexState {
   const { indexing } = useServices();
   const { isConnected } = useNetworkState();
-  const isIndexed = useIndexingStatus((status) => status.indexedBookIds.has(book.id));
+  const indexedBook = useIndexingStatus((status) => status.indexedBooksById.get(book.id));
+  const isIndexed = indexedBook !== undefined;
   // An idle indexer that has not indexed the book does not have it in the library.
   const hasFailed = useIndexingStatus((status) => status.failedBookIds.has(book.id) || status.phase === 'idle');
 
   useEffect(() => (isIndexed ? undefined : indexing.requestBook(book.id)), [indexing, book.id, isIndexed]);
 
-  if (isIndexed) return 'indexed';
+  if (isIndexed) return hasSamePdf(indexedBook, { ...indexedBook, ...book }) ? 'indexed' : 'outdated';
   if (book.isSearchable === false) return 'unsearchable';
   if (!isConnected) return 'offline';
   return hasFailed ? 'failed' : 'indexing';

@@ -17,8 +17,11 @@ interface SearchRevision {
 
 /** Returns a revision that changes as books become searchable, to repeat the search for `query`. */
 export function useSearchRevision(query: string): SearchRevision {
-  const indexedBookCount = useIndexingStatus((status) => status.indexedBookIds.size);
-  const [latestRevision] = useDebounce(indexedBookCount, REFRESH_INTERVAL_MS, { maxWait: REFRESH_INTERVAL_MS });
+  const indexedBookCount = useIndexingStatus((status) => status.indexedBooksById.size);
+  const [latestRevision] = useDebounce(indexedBookCount, REFRESH_INTERVAL_MS, {
+    leading: true,
+    maxWait: REFRESH_INTERVAL_MS,
+  });
   const [frozenSearch, setFrozenSearch] = useState<{ query: string; revision: number } | null>(null);
   if (frozenSearch !== null && frozenSearch.query !== query) setFrozenSearch(null);
   const revision = frozenSearch?.revision ?? latestRevision;

@@ -20,7 +20,7 @@ interface IndexChanges {
   /** Books whose entry is unneeded or has the page numbers of another edition. */
   obsoleteBookIds: string[];
   /** Books that can be searched, including those whose text is about to be replaced. */
-  indexedBookIds: Set<string>;
+  indexedBooksById: Map<string, Book>;
   pendingTargets: IndexTarget[];
 }
 
@@ -61,17 +61,17 @@ export async function loadIndexTargets({
 /** Compares the index's `entries` with `targets`. `pendingTargets` keeps the order of `targets`. */
 export function findIndexChanges(targets: IndexTarget[], entries: IndexEntry[]): IndexChanges {
   const entriesById = new Map(entries.map((entry) => [entry.bookId, entry]));
-  const indexedBookIds = new Set<string>();
+  const indexedBooksById = new Map<string, Book>();
   const pendingTargets: IndexTarget[] = [];
 
   for (const target of targets) {
     const { book, isPublishedEdition } = target;
     const entry = entriesById.get(book.id);
     const isIndexed = entry !== undefined && matchesEdition(entry, book);
-    if (isIndexed) indexedBookIds.add(book.id);
+    if (isIndexed) indexedBooksById.set(book.id, book);
     // The entry of an edition that left the catalog may hold later text than its download names.
     if (!isIndexed || (isPublishedEdition && entry.textPath !== book.textPath)) pendingTargets.push(target);
   }
-  const obsoleteBookIds = [...entriesById.keys()].filter((bookId) => !indexedBookIds.has(bookId));
-  return { obsoleteBookIds, indexedBookIds, pendingTargets };
+  const obsoleteBookIds = [...entriesById.keys()].filter((bookId) => !indexedBooksById.has(bookId));
+  return { obsoleteBookIds, indexedBooksById, pendingTargets };
 }

@@ -119,7 +119,7 @@ export class Indexer {
       bookCount: targets.length,
       pendingBookCount: pendingTargets.length,
       pendingCost: estimateIndexingCost(pendingTargets.map(({ book }) => book)),
-      indexedBookIds: changes.indexedBookIds,
+      indexedBooksById: changes.indexedBooksById,
       failedBookIds: new Set(this.jobs.failedBookIds),
       indexByteCount: conditions.indexByteCount,
     });

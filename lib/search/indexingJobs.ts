@@ -1,3 +1,4 @@
+import { RequestAbortedError } from '@/lib/api/httpClient';
 import type { Book } from '@/lib/catalog/book';
 import type { CoreServices } from '@/lib/coreServices';
 
@@ -41,7 +42,7 @@ export class IndexingJobs {
     for (const bookId of this.endedBookIds.splice(0)) this.jobsByBookId.delete(bookId);
   }
 
-  /** Aborts the jobs that are not in `queue`, and fills the free slots from its head. */
+  /** Aborts the requests of books that are not in `queue`, and fills the free slots from its head. */
   scheduleJobs(queue: Book[]): void {
     for (const { book, controller } of this.jobsByBookId.values()) {
       if (!queue.some(({ id, textPath }) => id === book.id && textPath === book.textPath)) controller.abort();
@@ -60,13 +61,14 @@ export class IndexingJobs {
     await Promise.all(Array.from(this.jobsByBookId.values(), (job) => job.completion));
   }
 
+  /** `signal` covers only the request: text that has arrived is indexed even if the device then goes offline. */
   private async runJob(book: Book, signal: AbortSignal): Promise<void> {
     try {
       const pages = await fetchPageTexts(this.services.httpClient, book, signal);
-      await writeBookIndex(this.services.searchDatabase, book, pages, signal);
+      await writeBookIndex(this.services.searchDatabase, book, pages);
       this.consecutiveErrorCount = 0;
     } catch (error) {
-      if (!signal.aborted) this.recordFailure(book, error);
+      if (!(error instanceof RequestAbortedError)) this.recordFailure(book, error);
     }
     this.endedBookIds.push(book.id);
     this.onJobEnd();

@@ -163,7 +163,7 @@ describe('failures', () => {
     await harness.startIndexing();
 
     harness.indexing.retryFailedBooks();
-    await waitUntil(() => harness.getStatus().indexedBookIds.size === 10);
+    await waitUntil(() => harness.getStatus().indexedBooksById.size === 10);
 
     expect(harness.getStatus().failedBookIds.size).toBe(0);
   });
@@ -182,6 +182,20 @@ describe('failures', () => {
     await harness.startIndexing('unreachable');
 
     expect(harness.server.requests.length).toBeLessThanOrEqual(MAX_CONSECUTIVE_ERRORS + 1);
+  });
+
+  it('finishes a book whose text arrived before the connection was lost', async () => {
+    const book = harness.server.publishBook({ id: 'long', pageTexts: Array(300).fill('peace '.repeat(300)) });
+    await seedInstalledBook(harness.libraryDatabase, book);
+    await harness.settings.updateSettings({ indexingPaused: true });
+    const { sendRequest } = harness.httpClient;
+    const disconnect = () => harness.network.setState({ isConnected: false });
+    harness.httpClient.sendRequest = (...parameters) => sendRequest(...parameters).finally(disconnect);
+
+    await harness.startIndexing('offline');
+    await harness.waitForHit('peace');
+
+    expect(harness.getRequestedBookIds()).toEqual(['long']);
   });
 
   it('continues when the connection returns', async () => {

@@ -1,3 +1,5 @@
+import type { Book } from '@/lib/catalog/book';
+
 import type { IndexingCost, StopReason } from './indexingPolicy';
 
 export interface IndexingStatus {
@@ -8,7 +10,7 @@ export interface IndexingStatus {
   /** The books that remain to be indexed, without the failed ones. */
   pendingBookCount: number;
   pendingCost: IndexingCost;
-  indexedBookIds: ReadonlySet<string>;
+  indexedBooksById: ReadonlyMap<string, Book>;
   failedBookIds: ReadonlySet<string>;
   indexByteCount: number;
 }
@@ -18,7 +20,7 @@ export const INITIAL_INDEXING_STATUS: IndexingStatus = {
   bookCount: 0,
   pendingBookCount: 0,
   pendingCost: { downloadByteCount: 0, storageByteCount: 0 },
-  indexedBookIds: new Set(),
+  indexedBooksById: new Map(),
   failedBookIds: new Set(),
   indexByteCount: 0,
 };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createTestServices } from '@/test/fakes/platform';
 import matchingCases from '@/test/fixtures/matchingCases.json';

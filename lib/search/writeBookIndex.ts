@@ -65,19 +65,13 @@ async function completeEntry(database: Database, entryKey: number, bookId: strin
 
 /**
  * Indexes `pages` in short transactions, then atomically makes them searchable in place of any earlier text of `book`.
- * If it fails or `signal` aborts, searches see no change.
+ * If it fails, searches see no change.
  */
-export async function writeBookIndex(
-  database: Database,
-  book: IndexedBook,
-  pages: PageText[],
-  signal?: AbortSignal,
-): Promise<void> {
+export async function writeBookIndex(database: Database, book: IndexedBook, pages: PageText[]): Promise<void> {
   const entryKey = await createEntry(database, book);
   try {
     for (const batch of splitIntoBatches(pages)) {
       await writeBatch(database, entryKey, batch);
-      if (signal?.aborted) throw new Error(`Indexing of book ${book.id} was aborted`);
     }
     await completeEntry(database, entryKey, book.id);
   } catch (error) {

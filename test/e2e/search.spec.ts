@@ -1,10 +1,8 @@
-import { createLocale } from '@/lib/i18n/createLocale';
-
+import { downloadCurrentBook } from './steps/downloads';
 import { expectCurrentPage } from './steps/reader';
 import { getHit, waitForSampleIndex } from './steps/search';
 import { expect, test } from './support/fixtures';
-
-const { t } = createLocale('en').i18n;
+import { translateToEnglish as t } from './support/translateToEnglish';
 
 test('acceptance 8: a hit opens the Reader at its page', async ({ device, page }) => {
   await device.launchApp({ path: '/search' });
@@ -18,7 +16,7 @@ test('acceptance 8: a hit opens the Reader at its page', async ({ device, page }
 test('acceptance 8: a hit opens its page offline after only a download', async ({ device, page }) => {
   await device.launchApp({ path: '/book/coptic-calendar', connection: 'cellular' });
   const textRequest = page.waitForEvent('requestfinished', (request) => request.url().endsWith('.json'));
-  await page.getByRole('button', { name: /^Download/ }).click();
+  await downloadCurrentBook(page);
   await textRequest;
   await device.updateDevice({ connection: 'offline' });
   await page.getByRole('button', { name: 'Back' }).click();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { MILLISECONDS_PER_DAY } from '@/lib/units';
 import { PDF_VIEWER_TEST_ID } from '@/test/fakes/pdfViewer';
 import { createTestPlatform } from '@/test/fakes/platform';
 import { renderApp } from '@/test/support/renderApp';
@@ -91,6 +92,12 @@ describe('Reader', () => {
     await pressControl('button', 'Search in this book');
   }
 
+  function refreshStaleCatalog() {
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + MILLISECONDS_PER_DAY);
+    network.setState({ isConnected: true });
+    clock.mockRestore();
+  }
+
   it('indexes its book on mobile data and jumps to a hit', async () => {
     network.setState({ isCellular: true });
     await openBookSearch('sayings');
@@ -107,6 +114,16 @@ describe('Reader', () => {
     await openBookSearch('scan');
 
     expect(await screen.findByRole('heading', { name: 'This book has no searchable text' })).toBeVisible();
+  });
+
+  it('shows no hits of a new edition in the old one that is still open', async () => {
+    await openBookSearch('sayings');
+    await screen.findByText('Find a word or phrase');
+    server.publishBook({ id: 'sayings', fileSize: 2000, pageTexts: ['Humility'] });
+
+    refreshStaleCatalog();
+
+    expect(await screen.findByRole('heading', { name: 'This book was updated' })).toBeVisible();
   });
 
   it('retries a text file that failed', async () => {

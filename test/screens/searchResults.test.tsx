@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
+import { THEME_COLORS } from '@/constants/colors';
 import { PDF_VIEWER_TEST_ID } from '@/test/fakes/pdfViewer';
 import { createTestPlatform } from '@/test/fakes/platform';
 import { renderApp } from '@/test/support/renderApp';
@@ -29,7 +30,7 @@ describe('hits', () => {
       /He learned Humility in the desert/,
     );
     expect(screen.getByRole('button', { name: /Sayings/ })).toHaveTextContent(/Found on 1 page/);
-    expect(screen.getByText('Humility')).toHaveStyle({ backgroundColor: '#FAEFCF' });
+    expect(screen.getByText('Humility')).toHaveStyle({ backgroundColor: THEME_COLORS.light.highlight });
   });
 
   it('opens the Reader at the page of a hit', async () => {
@@ -143,7 +144,7 @@ describe('recent searches', () => {
 });
 
 describe('Coptic letter panel', () => {
-  const emitKeyboardEvent = (eventName) => DeviceEventEmitter.emit(eventName, { endCoordinates: {} });
+  const emitKeyboardEvent = (eventName) => void act(() => DeviceEventEmitter.emit(eventName, { endCoordinates: {} }));
 
   beforeEach(async () => {
     await renderSearch();
@@ -164,7 +165,7 @@ describe('Coptic letter panel', () => {
     await typeQuery('ⲛϯ');
     fireEvent(field, 'focus');
     fireEvent(field, 'selectionChange', { nativeEvent: { selection: { start: 1, end: 1 } } });
-    await emitKeyboardEvent('keyboardDidShow');
+    emitKeyboardEvent('keyboardDidShow');
 
     for (const letter of 'ⲟⲩ') await pressControl('button', letter);
 

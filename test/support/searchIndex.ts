@@ -5,9 +5,9 @@ import { writeBookIndex } from '@/lib/search/writeBookIndex';
 import { createBook } from '@/test/factories/book';
 
 /** Indexes `texts` as the pages of `bookId`, from page 1. */
-export function indexBook(searchDatabase, bookId: string, texts: string[], signal?: AbortSignal) {
+export function indexBook(searchDatabase, bookId: string, texts: string[]) {
   const pages = texts.map((text, index) => ({ page: index + 1, text }));
-  return writeBookIndex(searchDatabase, createBook({ id: bookId }), pages, signal);
+  return writeBookIndex(searchDatabase, createBook({ id: bookId }), pages);
 }
 
 /** Returns the hits of `query` in their order, each as `bookId:page`. */

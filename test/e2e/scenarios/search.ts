@@ -1,6 +1,7 @@
+import type { Scenario } from './scenario';
+import { getButton } from '../steps/downloads';
 import { getHit, waitForSampleIndex } from '../steps/search';
 import { expect } from '../support/fixtures';
-import type { Scenario } from './scenario';
 
 export const searchSampleLibrary: Scenario = async ({ device, page, t, inspectState }) => {
   async function searchFor(query: string, expectedText: string | RegExp) {
@@ -53,7 +54,7 @@ export const followIndexing: Scenario = async ({ device, page, faultServer, t, i
     await expect(page.getByText(expectedText)).toBeVisible();
     await inspectState(stateName);
   }
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const pressButton = (name: string) => getButton(page, name).click();
   const { textPath } = faultServer.publishBook({ id: 'synaxarium', pageTexts: ['Martyrs'], textFileSize: 42_000_000 });
   faultServer.setFault({ type: 'stall' }, { pathPattern: textPath });
 
