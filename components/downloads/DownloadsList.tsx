@@ -6,6 +6,7 @@ import { SectionList } from 'react-native';
 import { BrowseLibraryButton } from '@/components/navigation/BrowseLibraryButton';
 import { CardListItem } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Touchable } from '@/components/ui/Touchable';
 import { useBookUpdates } from '@/hooks/downloads/useBookUpdates';
 import { useInstalledBooks } from '@/hooks/downloads/useInstalledBooks';
 import { usePendingBookIds } from '@/hooks/downloads/useQueue';
@@ -14,6 +15,7 @@ import { useListContentStyle } from '@/hooks/useContentStyle';
 import { InstalledRow } from './list/InstalledRow';
 import { PendingRow } from './list/PendingRow';
 import { InstalledHeader, PendingHeader } from './list/SectionHeaders';
+import { openStorage } from './routes';
 import { StorageSummary } from './storage/StorageSummary';
 
 interface Section {
@@ -72,7 +74,11 @@ export function DownloadsList() {
         </CardListItem>
       )}
       stickySectionHeadersEnabled={false}
-      ListHeaderComponent={StorageSummary}
+      ListHeaderComponent={
+        <Touchable onPress={openStorage}>
+          <StorageSummary />
+        </Touchable>
+      }
       ListEmptyComponent={NoDownloads}
       contentContainerStyle={contentStyle}
     />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { useStorageUsage } from '@/hooks/downloads/useStorageUsage';
 import { useLocale } from '@/hooks/useLocale';
 import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
 
+import { openStorage } from './routes';
 import { RemoveAllRow } from './storage/RemoveAllRow';
 
 export function StorageSettings() {
@@ -32,7 +32,7 @@ export function StorageSettings() {
         title={t('storage.usedTitle')}
         value={formatSize(total)}
         hasChevron
-        onPress={() => router.navigate('/settings/storage')}
+        onPress={openStorage}
       />
       <RemoveAllRow />
     </CardList>

@@ -5,17 +5,24 @@ import { AccessibilityInfo } from 'react-native';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { startBackgroundActivity, type QueueSummary } from '@/lib/downloads/backgroundActivity';
-import type { BookFile } from '@/lib/downloads/bookFile';
+import { isOpen, type BookFile } from '@/lib/downloads/bookFile';
+
+import { useQueueCommand } from './useQueue';
 
 /** Announces each download's outcome, and runs the background task with a translated notification. */
 export function useDownloadNotifications(): void {
-  const { t } = useTranslation('downloads');
+  const { t } = useTranslation(['downloads', 'common']);
   const services = useServices();
   const showToast = useToast();
+  const sendCommand = useQueueCommand();
 
-  const announceOutcome = useEffectEvent(({ status, book: { title } }: BookFile) => {
-    if (status === 'done') AccessibilityInfo.announceForAccessibility(t('outcome.done', { title }));
-    else showToast({ message: t('outcome.failed', { title }) });
+  const announceOutcome = useEffectEvent((file: BookFile) => {
+    const { id: bookId, title } = file.book;
+    const message = file.status === 'done' ? t('outcome.done', { title }) : t('outcome.failed', { title });
+    const action = { label: t('common:actions.retry'), onPress: () => sendCommand({ type: 'resume', bookId }) };
+    // The Reader shows the failure of an open book itself. A toast is announced too.
+    if (file.status === 'failed' && !isOpen(file)) showToast({ message, action });
+    else AccessibilityInfo.announceForAccessibility(message);
   });
 
   const createNotification = useEffectEvent(

@@ -61,7 +61,7 @@ describe('with a downloaded book and a cached one', () => {
   it('clears only the cached book', async () => {
     await renderScreen('/settings/storage');
 
-    await pressButton(/Clear books read online/);
+    await pressButton(/Remove books read online/);
     await pressButton('Remove');
 
     await waitFor(async () => expect(await app.getStoredPdfHashes()).toEqual([installedBook.sha256]));

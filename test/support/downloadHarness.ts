@@ -28,12 +28,12 @@ function bindToProcess(target, process) {
 
 /** The download service on real HTTP and real SQLite, with a simulated disk and network state. */
 export class DownloadHarness {
-  async start(launchOptions = {}) {
+  async start() {
     this.server = await startFaultServer({ books: [] });
     this.platform = createTestPlatform({ serverUrl: this.server.url });
     this.fileStore = this.platform.fileStore;
     this.connection = await this.platform.openDatabase('library');
-    await this.launchApp(launchOptions);
+    await this.launchApp();
   }
 
   async stop() {
@@ -41,7 +41,7 @@ export class DownloadHarness {
     await this.server.close();
   }
 
-  async launchApp({ timeoutMs, initialBackoffMs = 1 }) {
+  async launchApp({ timeoutMs, initialBackoffMs = 1 } = {}) {
     this.process = { remainingOperationCount: Infinity };
     this.services = await createCoreServices({
       ...this.platform,

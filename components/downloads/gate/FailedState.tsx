@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useQueueCommand } from '@/hooks/downloads/useQueue';
 import type { TransferErrorCode } from '@/lib/downloads/transfer/transferError';
 
-import { openDownloads } from '../openDownloads';
+import { openDownloads } from '../routes';
 
 export function FailedState({ bookId, errorCode }: { bookId: string; errorCode: TransferErrorCode }) {
   const { t } = useTranslation(['downloads', 'common']);

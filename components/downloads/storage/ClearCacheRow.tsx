@@ -21,6 +21,7 @@ export function ClearCacheRow() {
         icon={Eraser}
         title={t('storage.clearCache')}
         subtitle={t('storage.cacheHint', { size: formatSize(MAX_CACHE_BYTES) })}
+        value={formatSize(cache)}
         disabled={cache === 0}
         onPress={() => setIsConfirming(true)}
       />

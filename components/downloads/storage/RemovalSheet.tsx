@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import type { SheetHeaderProps } from '@/components/ui/SheetHeader';
+import type { SheetBaseProps } from '@/context/SheetContext';
 import { useQueueCommand } from '@/hooks/downloads/useQueue';
 import { useLocale } from '@/hooks/useLocale';
 import type { QueueCommand } from '@/lib/downloads/queue/queueTypes';
 
-interface RemovalSheetProps extends SheetHeaderProps {
+interface RemovalSheetProps extends SheetBaseProps {
   command: QueueCommand;
   /** The space that `command` frees. */
   byteCount: number;

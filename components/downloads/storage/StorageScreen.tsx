@@ -7,7 +7,7 @@ import { CardList } from '@/components/ui/CardList';
 import { ListRow } from '@/components/ui/ListRow';
 import { useInstalledBooks } from '@/hooks/downloads/useInstalledBooks';
 
-import { openDownloads } from '../openDownloads';
+import { openDownloads } from '../routes';
 import { ClearCacheRow } from './ClearCacheRow';
 import { RemoveAllRow } from './RemoveAllRow';
 import { StorageSummary } from './StorageSummary';

@@ -11,7 +11,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Book } from '@/lib/catalog/book';
 import { STORAGE_MARGIN_BYTES, type StorageShortage } from '@/lib/downloads/storageRules';
 
-import { openDownloads } from '../openDownloads';
+import { openDownloads } from '../routes';
 
 interface SizeRowProps {
   title: string;

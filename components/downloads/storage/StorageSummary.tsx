@@ -47,7 +47,7 @@ export function StorageSummary() {
       </View>
       <View style={styles.row}>
         {usedKinds.map(({ name, color }) => (
-          <View key={name} accessible style={styles.legendItem}>
+          <View key={name} style={styles.legendItem}>
             <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
             <AppText variant="secondary" color="textSecondary" style={styles.legendLabel}>
               {t(`storage.kind.${name}`)}

@@ -16,8 +16,11 @@ function discardFiles(files: BookFile[], isSelected: (file: BookFile) => boolean
 
 /** A cached file of the same version becomes the download, with the bytes that it has. */
 function addDownload(files: BookFile[], book: Book, createId: () => string): BookFile[] {
+  if (files.some((file) => isPendingDownload(file) && matchesBook(file, book.id)))
+    return resumeDownloads(files, book.id);
+
   const file = files.find((candidate) => hasSamePdf(candidate.book, book)) ?? createBookFile(createId(), book);
-  if (file.isDownload) return resumeDownloads(files, book.id);
+  if (file.isDownload) return files;
   return appendFile(files, { ...file, ...(file.status !== 'done' && REQUEUED), isDownload: true });
 }
 

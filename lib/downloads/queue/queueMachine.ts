@@ -1,22 +1,11 @@
-import { assign, enqueueActions, setup, type ActorRefFrom } from 'xstate';
+import { assertEvent, assign, enqueueActions, raise, setup, type ActorRefFrom } from 'xstate';
 
 import type { BookFile } from '../bookFile';
-import {
-  addDownloads,
-  cancelDownload,
-  clearCache,
-  pauseDownloads,
-  removeFiles,
-  resumeDownloads,
-} from './downloadReducers';
-import { updateFile } from './fileList';
 import { pruneFiles } from './pruneFiles';
 import type { DownloadSettledEvent, QueueEvent, QueueState } from './queueTypes';
-import { addReader, removeReader } from './readerReducers';
+import { reduceFiles } from './reduceFiles';
 import { scheduleTransfers } from './scheduleTransfers';
 import type { createTransferActor } from './transferActor';
-import { recordFailure, recordProgress, recordSuccess, retryTransientFailures } from './transferReducers';
-import { applyCatalog, replaceOpenFile } from './versionReducers';
 
 interface QueueOptions {
   transferActor: ReturnType<typeof createTransferActor>;
@@ -33,14 +22,15 @@ function subtractTransfers(files: BookFile[], otherFiles: BookFile[]): BookFile[
   return files.filter((file) => file.isTransferring && !otherIds.includes(file.id));
 }
 
-function setUpQueue({ transferActor, initialBackoffMs }: QueueOptions) {
+/** Every change to the queue is one synchronous event, so no two changes can interleave. */
+export function createQueueMachine({ transferActor, createId, initialBackoffMs }: QueueOptions) {
   return setup({
     types: {} as { context: QueueState; input: QueueState; events: QueueEvent; emitted: DownloadSettledEvent },
     actors: { transfer: transferActor },
     actions: {
-      /** Prunes and schedules a reducer's result, then stops and starts transfer actors to match it. */
-      setFiles: enqueueActions(({ context, enqueue }, reducedFiles: BookFile[]) => {
-        const files = scheduleTransfers(pruneFiles(reducedFiles), context.connection);
+      /** Computes the next file list, then stops and starts transfer actors to match it. */
+      applyEvent: enqueueActions(({ context, event, enqueue }) => {
+        const files = scheduleTransfers(pruneFiles(reduceFiles(context, event, createId)), context.connection);
         enqueue.assign({ files });
         for (const file of subtractTransfers(context.files, files)) enqueue.stopChild(file.id);
         for (const file of subtractTransfers(files, context.files)) {
@@ -49,10 +39,13 @@ function setUpQueue({ transferActor, initialBackoffMs }: QueueOptions) {
       }),
 
       /** Schedules the next attempt, or reports the outcome if there will be none. */
-      finishAttempt: enqueueActions(({ context, enqueue }, fileId: string) => {
+      finishAttempt: enqueueActions(({ context, event, enqueue }) => {
+        assertEvent(event, ['transferSucceeded', 'transferFailed']);
+        const { fileId } = event;
         const file = context.files.find(({ id }) => id === fileId);
         if (file?.isBackingOff) {
           const delay = initialBackoffMs * 2 ** (file.failedAttemptCount - 1);
+          // A reconnect ends a backoff early and leaves its timer running.
           enqueue.cancel(fileId);
           enqueue.raise({ type: 'backoffElapsed', fileId }, { id: fileId, delay });
         } else if (file?.isDownload) {
@@ -60,99 +53,15 @@ function setUpQueue({ transferActor, initialBackoffMs }: QueueOptions) {
         }
       }),
     },
-  });
-}
-
-/** Each event passes the file list through one pure reducer, synchronously, so no two changes can interleave. */
-export function createQueueMachine(options: QueueOptions) {
-  const { createId } = options;
-
-  return setUpQueue(options).createMachine({
+  }).createMachine({
     id: 'downloadQueue',
     context: ({ input }) => input,
-    entry: { type: 'setFiles', params: ({ context }) => context.files },
+    entry: raise({ type: 'launched' }),
     on: {
-      downloadsAccepted: {
-        actions: {
-          type: 'setFiles',
-          params: ({ context, event }) => addDownloads(context.files, event.books, createId),
-        },
-      },
-      pause: {
-        actions: { type: 'setFiles', params: ({ context, event }) => pauseDownloads(context.files, event.bookId) },
-      },
-      resume: {
-        actions: { type: 'setFiles', params: ({ context, event }) => resumeDownloads(context.files, event.bookId) },
-      },
-      cancel: {
-        actions: { type: 'setFiles', params: ({ context, event }) => cancelDownload(context.files, event.bookId) },
-      },
-      remove: {
-        actions: { type: 'setFiles', params: ({ context, event }) => removeFiles(context.files, event.bookId) },
-      },
-      clearCache: {
-        actions: { type: 'setFiles', params: ({ context }) => clearCache(context.files) },
-      },
-
-      readerOpened: {
-        actions: { type: 'setFiles', params: ({ context, event }) => addReader(context, event.book, createId) },
-      },
-      readerClosed: {
-        actions: { type: 'setFiles', params: ({ context, event }) => removeReader(context.files, event.bookId) },
-      },
-      replaceOpenFile: {
-        actions: {
-          type: 'setFiles',
-          params: ({ context, event }) => replaceOpenFile(context.files, event.book, createId),
-        },
-      },
-
-      transferProgressed: {
-        actions: {
-          type: 'setFiles',
-          params: ({ context, event }) => recordProgress(context.files, event.fileId, event.progress),
-        },
-      },
-      transferSucceeded: {
-        actions: [
-          {
-            type: 'setFiles',
-            params: ({ context, event }) => recordSuccess(context.files, event.fileId, event.imageNames),
-          },
-          { type: 'finishAttempt', params: ({ event }) => event.fileId },
-        ],
-      },
-      transferFailed: {
-        actions: [
-          {
-            type: 'setFiles',
-            params: ({ context, event }) => recordFailure(context.files, event.fileId, event.errorCode),
-          },
-          { type: 'finishAttempt', params: ({ event }) => event.fileId },
-        ],
-      },
-      backoffElapsed: {
-        actions: {
-          type: 'setFiles',
-          params: ({ context, event }) => updateFile(context.files, event.fileId, { isBackingOff: false }),
-        },
-      },
-
-      catalogChanged: {
-        actions: {
-          type: 'setFiles',
-          params: ({ context, event }) => applyCatalog(context.files, event.books, createId),
-        },
-      },
-      connectionChanged: {
-        actions: [
-          assign({ connection: ({ event }) => event.connection }),
-          { type: 'setFiles', params: ({ context }) => retryTransientFailures(context.files) },
-        ],
-      },
-      foregroundEntered: {
-        actions: { type: 'setFiles', params: ({ context }) => retryTransientFailures(context.files) },
-      },
+      connectionChanged: { actions: [assign({ connection: ({ event }) => event.connection }), 'applyEvent'] },
+      transferSucceeded: { actions: ['applyEvent', 'finishAttempt'] },
+      transferFailed: { actions: ['applyEvent', 'finishAttempt'] },
+      '*': { actions: 'applyEvent' },
     },
   });
 }

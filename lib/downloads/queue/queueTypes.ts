@@ -30,6 +30,7 @@ export type TransferEvent =
 export type QueueEvent =
   | QueueCommand
   | TransferEvent
+  | { type: 'launched' }
   | { type: 'downloadsAccepted'; books: Book[] }
   | { type: 'readerOpened'; book: Book }
   | { type: 'readerClosed'; bookId: string }

@@ -6,7 +6,7 @@ import * as fc from 'fast-check';
 import { DownloadHarness, FILE_SIZE } from '@/test/support/downloadHarness';
 import { waitUntil } from '@/test/support/waitUntil';
 
-import { isInstalled, isOpen } from '../bookFile';
+import { isInstalled, isOpen, isPendingDownload } from '../bookFile';
 import { getFileId, getPdfName } from '../fileNames';
 
 const SEED = 20_270_108;
@@ -86,6 +86,9 @@ class Simulation extends DownloadHarness {
     this.assertInvariant(files.filter((file) => file.isTransferring).length <= 2, 'At most 2 transfers run');
     for (const file of files.filter(({ status }) => status === 'done')) {
       this.assertInvariant(this.hasPublishedHash(file), `The finished ${file.book.id} has the published hash`);
+    }
+    for (const { book } of files.filter(isPendingDownload)) {
+      this.assertInvariant(hasOneFile(book.id, isPendingDownload), `${book.id} is in the queue once`);
     }
     for (const bookId of this.expectedBookIds) {
       this.assertInvariant(hasOneFile(bookId, isInstalled), `${bookId} stays installed, in one version`);

@@ -4,8 +4,11 @@ import { MILLISECONDS_PER_SECOND } from '@/lib/units';
 /** Arrives within the request timeout at 27 kbit/s. */
 export const MIN_RANGE_BYTES = 64 * 1024;
 export const INITIAL_RANGE_BYTES = 256 * 1024;
-/** Bounds memory, the duration of one synchronous write, and the bytes lost with a dropped connection. */
-const MAX_RANGE_BYTES = 2 * 1024 * 1024;
+/**
+ * Bounds memory and the bytes that an interruption wastes: ten cost less than 20 MB.
+ * At 20 Mbit/s, a round trip of 100 ms still takes only an eighth of the time.
+ */
+const MAX_RANGE_BYTES = 1.75 * 1024 * 1024;
 
 /** Long beside a round trip, and a tenth of the request timeout. */
 const TARGET_RANGE_SECONDS = 2;

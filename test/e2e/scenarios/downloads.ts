@@ -50,7 +50,7 @@ export const visitQueue: Scenario = async (context) => {
   await inspectText(context, 'empty', t('downloads:list.emptyTitle'));
 
   await page.getByRole('tab', { name: t('screens.library') }).click();
-  for (const book of [antonius, sayings, prayers]) {
+  for (const book of [sayings, antonius, prayers]) {
     await page.getByRole('button', { name: book.title }).click();
     await getButton(page, t('downloads:actions.download')).click();
     if (book !== antonius) await waitForProgress(context, book);

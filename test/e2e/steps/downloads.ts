@@ -1,9 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
 import { createPdf } from '@/dev/fault-server';
-import { createLocale } from '@/lib/i18n/createLocale';
 
-const translateToEnglish = createLocale('en').i18n.t;
+import { translateToEnglish } from '../support/translateToEnglish';
 
 export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
