@@ -15,3 +15,15 @@ it('keeps adjacent spans apart even when their text is equal', () => {
 
   expect(joinGlyphs(mergeActualTextSpans(glyphs))).toBe('نن');
 });
+
+it('ignores a span that lists presentation forms in visual order', () => {
+  const glyphs = createGlyphs('نم', { actualText: { mark: 1, text: '\ufee6\ufee3' } });
+
+  expect(mergeActualTextSpans(glyphs)).toEqual(glyphs);
+});
+
+it('turns the presentation form of a single glyph into its letter', () => {
+  const glyph = createGlyph('?', { actualText: { mark: 1, text: '\ufee3' } });
+
+  expect(joinGlyphs(mergeActualTextSpans([glyph]))).toBe('م');
+});

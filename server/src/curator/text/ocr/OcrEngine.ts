@@ -6,6 +6,7 @@ import Tesseract from 'tesseract.js';
 import type { BookLanguage } from '../../../catalog/bookLanguage';
 import type { Box } from '../../pdf/box';
 import type { PdfPage } from '../../pdf/document';
+import { listRuledLines } from '../../pdf/pageGraphics';
 import { convertToPagePoint, loadBitmap, renderPageWithout, type Size } from '../../pdf/renderPage';
 import type { TextLine } from '../textLines';
 
@@ -22,6 +23,9 @@ export const OCR_MODELS: Partial<Record<BookLanguage, string>> = {
 
 /** About 200 dpi for an A4 page and 300 dpi for an A5 page. */
 const IMAGE_BOUNDS: Size = { width: 2400, height: 2400 };
+
+/** Keeps Tesseract's diagnostics out of the curator's terminal. The path is in its virtual file system. */
+const SILENT_CONFIG = 'debug_file /dev/null';
 
 export interface OcrWord {
   text: string;
@@ -40,8 +44,9 @@ export class OcrEngine {
     const worker = this.workers.get(model) ?? (await startWorker(model));
     this.workers.set(model, worker);
 
-    const hiddenObjects = hiddenLines.flatMap(({ glyphs }) => glyphs.map(({ run }) => run.textObject));
-    const bitmap = renderPageWithout(page, IMAGE_BOUNDS, hiddenObjects);
+    const hiddenText = hiddenLines.flatMap(({ glyphs }) => glyphs.map(({ run }) => run.textObject));
+    // Tesseract takes table borders for text, and cuts off the letters that are close to them.
+    const bitmap = renderPageWithout(page, IMAGE_BOUNDS, [...hiddenText, ...listRuledLines(page)]);
     const image = await loadBitmap(bitmap).toColorspace('b-w').png({ compressionLevel: 1 }).toBuffer();
     const { data } = await worker.recognize(image, {}, { text: false, blocks: true });
 
@@ -59,17 +64,13 @@ async function startWorker(model: string): Promise<Tesseract.Worker> {
     `@tesseract.js-data/${model}/4.0.0_best_int/${model}.traineddata.gz`,
   );
   // Without these options, tesseract.js downloads the model and caches it in the working directory.
-  const worker = await Tesseract.createWorker(model, Tesseract.OEM.LSTM_ONLY, {
-    langPath: dirname(modelPath),
-    cacheMethod: 'none',
-  });
+  const options = { langPath: dirname(modelPath), cacheMethod: 'none' };
+  const worker = await Tesseract.createWorker(model, Tesseract.OEM.LSTM_ONLY, options, SILENT_CONFIG);
   await worker.setParameters({
     // Finds columns; the default reads the page as one block.
     tessedit_pageseg_mode: Tesseract.PSM.AUTO,
     // Skips a second pass over every doubtful line as light text on a dark ground.
     tessedit_do_invert: '0',
-    // A path in Tesseract's virtual file system. Its diagnostics would otherwise go to the curator's terminal.
-    debug_file: '/dev/null',
   });
   return worker;
 }
