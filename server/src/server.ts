@@ -14,7 +14,7 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 /** Above the usual 60 s of a reverse proxy, so that it never reuses a connection that this side is closing. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Refuses new connections, lets requests in progress finish, and closes the database pool. */
   stop: () => Promise<void>;

@@ -35,7 +35,7 @@ export function describeErrorResponse(description: string) {
 
 export const DATABASE_UNAVAILABLE_RESPONSE = describeErrorResponse('The database is unavailable; see `Retry-After`');
 
-export function createErrorResponse(context: Context, { status, code, message }: ApiError): Response {
+function createErrorResponse(context: Context, { status, code, message }: ApiError): Response {
   return context.json({ error: { code, message } }, status, { 'Cache-Control': 'no-store' });
 }
 

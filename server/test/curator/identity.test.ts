@@ -58,6 +58,27 @@ describe('book identity', () => {
     expect(await curator.getOnlyBook()).toMatchObject({ id: original.id, title: 'Psalms', version: 2 });
   });
 
+  it('is not passed on when an inserted row renumbers the ids', async () => {
+    const curator = await createTestCurator();
+    await curator.publishLines([`${HEADER},id`, `${AGPEYA_ROW},1`]);
+
+    const { output } = await curator.publishLines([`${HEADER},id`, `${PSALMS_ROW},1`, `${AGPEYA_ROW},2`]);
+
+    expect(output).toContain('The id "1" belongs to "The Agpeya"');
+    expect(await curator.getOnlyBook()).toMatchObject({ id: '1', title: 'The Agpeya', version: 1 });
+  });
+
+  it('stays with the id and title when two PDFs that were mixed up are exchanged', async () => {
+    const curator = await createTestCurator({ 'agpeya.pdf': PSALMS_PDF, 'psalms.pdf': AGPEYA_PDF });
+    const lines = [`${HEADER},id`, `${AGPEYA_ROW},agpeya`, `${PSALMS_ROW},psalms`];
+    await curator.publishLines(lines);
+    await curator.writeSourceFiles({ 'agpeya.pdf': AGPEYA_PDF, 'psalms.pdf': PSALMS_PDF });
+
+    await curator.publishLines(lines);
+
+    expect(await findBook(curator.database, 'agpeya')).toMatchObject({ title: 'The Agpeya', pageCount: 2, version: 2 });
+  });
+
   it('is not inferred from the path alone', async () => {
     const { curator, original } = await publishAgpeya();
     await curator.writeSourceFiles({ 'agpeya.pdf': PSALMS_PDF });

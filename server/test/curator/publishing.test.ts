@@ -129,6 +129,15 @@ describe('a repeated run', () => {
     expect(books).toMatchObject([{ action: 'updated', pendingPageCount: 2 }]);
   });
 
+  it('keeps content that was made with OCR when OCR is off', async () => {
+    const curator = await createTestCurator();
+    await curator.publishLines([HEADER, AGPEYA_ROW], { ocrMode: 'auto' });
+
+    const { books } = await curator.publishLines([HEADER, AGPEYA_ROW], { ocrMode: 'off' });
+
+    expect(books).toMatchObject([{ action: 'unchanged' }]);
+  });
+
   it('writes a stored file again if it is missing', async () => {
     const curator = await createTestCurator();
     await curator.publishLines([HEADER, AGPEYA_ROW]);

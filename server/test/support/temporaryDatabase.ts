@@ -9,7 +9,7 @@ import {
   runWithDatabase,
 } from '../../src/database/administration';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   databaseUrl: string;
   dropDatabase: () => Promise<void>;
 }

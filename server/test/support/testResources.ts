@@ -17,8 +17,6 @@ export async function createTestDirectory(): Promise<string> {
   return directory;
 }
 
-export type TestLibrary = Awaited<ReturnType<typeof createTestLibrary>>;
-
 /** An empty database and storage directory, and the environment variables that select them. */
 export async function createTestLibrary() {
   const { databaseUrl, dropDatabase } = await createTemporaryDatabase();

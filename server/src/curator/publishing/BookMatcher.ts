@@ -14,8 +14,10 @@ export interface BookMatch {
 
 type Identity = Pick<BookRecord, 'pdfHash' | 'sourcePath' | 'title'> & { id?: string };
 
-/** In order of precedence. */
+/** In order of precedence. An unchanged PDF and title outrank the id, so that renumbered rows cannot swap books. */
 const IDENTITY_KEY_GETTERS: ((identity: Identity) => string | undefined)[] = [
+  ({ id, pdfHash }) => id && `${id}\n${pdfHash}`,
+  ({ pdfHash, title }) => `${pdfHash}\n${getSpellingKey(title)}`,
   ({ id }) => id,
   ({ pdfHash }) => pdfHash,
   ({ sourcePath, title }) => `${getPathKey(sourcePath)}\n${getSpellingKey(title)}`,
@@ -28,6 +30,7 @@ const IDENTITY_KEY_GETTERS: ((identity: Identity) => string | undefined)[] = [
 export class BookMatcher {
   private readonly bookBySource = new Map<SourceBook, BookRecord>();
   private readonly unmatchedBooksByPath: Map<string, BookRecord[]>;
+  private readonly bookById: Map<string, BookRecord>;
   private readonly usedIds: Set<string>;
 
   constructor(sources: SourceBook[], books: BookRecord[]) {
@@ -44,19 +47,26 @@ export class BookMatcher {
       }
     }
     this.unmatchedBooksByPath = groupByKey([...unmatchedBooks], ({ sourcePath }) => getPathKey(sourcePath));
+    this.bookById = new Map(books.map((book) => [book.id, book]));
     this.usedIds = new Set([...books, ...sources].flatMap(({ id }) => id ?? []));
   }
 
   /** Throws a `RowError` if only the curator can tell which book the row is. */
   matchBook(source: SourceBook): BookMatch {
     const existingBook = this.bookBySource.get(source);
-    if (!existingBook) return { id: source.id ?? this.createId(source), source };
+    if (!existingBook) return { id: source.id ? this.checkNewId(source, source.id) : this.createId(source), source };
 
     if (source.id && source.id !== existingBook.id) {
       const remedy = "Write that id, because readers' notes depend on it.";
       throw new RowError(source, 'id', `This book is already published with the id "${existingBook.id}". ${remedy}`);
     }
     return { id: existingBook.id, source, existingBook };
+  }
+
+  private checkNewId(source: SourceBook, id: string): string {
+    const owner = this.bookById.get(id);
+    if (owner) throw new RowError(source, 'id', `The id "${id}" belongs to "${owner.title}". Write another id.`);
+    return id;
   }
 
   private createId(source: SourceBook): string {

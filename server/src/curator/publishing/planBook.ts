@@ -32,23 +32,25 @@ interface PlanOptions {
 /** Compares a row with the book that it matches. */
 export function planBook(match: BookMatch, options: PlanOptions): BookPlan {
   const { source, existingBook } = match;
-  const metadata = createMetadata(match, options);
+  const reusableContent = findReusableContent(match, options);
+  const processingKey = reusableContent?.processingKey ?? getProcessingKey(source, options.ocrMode);
+  const metadata = createMetadata(match, processingKey, options.startedAt);
   if (!existingBook) return { action: 'added', source, metadata, changedFields: [] };
 
   const fields = Object.keys(metadata) as (keyof BookMetadata)[];
   const changedFields = fields.filter((field) => !isDeepStrictEqual(metadata[field], existingBook[field]));
-  const canReuseContent = !changedFields.includes('processingKey') && isContentStored(options.storage, existingBook);
-  return {
-    action: canReuseContent && changedFields.length === 0 ? 'unchanged' : 'updated',
-    source,
-    existingBook,
-    metadata,
-    changedFields,
-    reusableContent: canReuseContent ? existingBook : undefined,
-  };
+  const action = reusableContent && changedFields.length === 0 ? 'unchanged' : 'updated';
+  return { action, source, existingBook, metadata, changedFields, reusableContent };
 }
 
-function createMetadata({ id, source, existingBook }: BookMatch, { ocrMode, startedAt }: PlanOptions): BookMetadata {
+/** Content made with OCR also serves a run without it, so that one quick run does not discard hours of OCR. */
+function findReusableContent({ source, existingBook }: BookMatch, options: PlanOptions): BookRecord | undefined {
+  if (!existingBook || !isContentStored(options.storage, existingBook)) return undefined;
+  const acceptedKeys = [getProcessingKey(source, options.ocrMode), getProcessingKey(source, 'auto')];
+  return acceptedKeys.includes(existingBook.processingKey) ? existingBook : undefined;
+}
+
+function createMetadata({ id, source, existingBook }: BookMatch, processingKey: string, startedAt: Date): BookMetadata {
   const previousVersion = existingBook?.version ?? 0;
   return {
     id,
@@ -61,7 +63,7 @@ function createMetadata({ id, source, existingBook }: BookMatch, { ocrMode, star
     language: source.language,
     category: source.category,
     pageDirectionOverride: source.pageDirection ?? null,
-    processingKey: getProcessingKey(source, ocrMode),
+    processingKey,
   };
 }
 
