@@ -3,7 +3,7 @@ import type { PdfPage } from '../pdf/document';
 import { readGlyphs } from '../pdf/readGlyphs';
 import { correctLine } from './ocr/correctLine';
 import { joinOcrLines } from './ocr/joinOcrLines';
-import { ARABIC_MODEL, OCR_MODELS, type OcrEngine } from './ocr/OcrEngine';
+import { OCR_MODELS, type OcrEngine, type OcrWord } from './ocr/OcrEngine';
 import { isScannedPage, MIN_BODY_LETTER_COUNT } from './scannedPages';
 import { buildLines, joinLines, type TextLine } from './textLines';
 import { countLetters, isArabicLine, partitionArabicLines, selectReadableLines } from './textQuality';
@@ -60,7 +60,8 @@ async function applyOcr(page: PdfPage, layer: TextLayer, ocr: OcrContext): Promi
 
   const model = OCR_MODELS[ocr.language];
   const isIncomplete = isScanned || countLetters(lines) - countLetters(readableLines) >= MIN_BODY_LETTER_COUNT;
-  return model && isIncomplete ? recognizeRemainder(page, readableLines, ocr.engine, model) : undefined;
+  if (!model || !isIncomplete) return undefined;
+  return appendOcrLines(readableLines, await ocr.engine.recognizeScan(page, readableLines, model));
 }
 
 /** The book's accuracy applies unless the page has no Arabic body text, or has some that is unreadable. */
@@ -74,28 +75,21 @@ async function replaceArabicLines(
   { lines, readableLines }: TextLayer,
   ocr: OcrContext,
 ): Promise<string> {
-  const { otherLines } = partitionArabicLines(lines, ocr.language);
-  const text = await recognizeRemainder(page, selectReadableLines(otherLines), ocr.engine, ARABIC_MODEL);
+  const keptLines = selectReadableLines(partitionArabicLines(lines, ocr.language).otherLines);
+  const text = appendOcrLines(keptLines, await ocr.engine.recognizeArabicLines(page, keptLines));
   // Where OCR finds no Arabic, the Latin letters in the text layer are real.
   return text || joinLines(readableLines.filter((line) => !isArabicLine(line)));
 }
 
-/** Returns the text of `keptLines`, followed by whatever else OCR finds on the page. */
-async function recognizeRemainder(
-  page: PdfPage,
-  keptLines: TextLine[],
-  engine: OcrEngine,
-  model: string,
-): Promise<string> {
-  const ocrLines = await engine.recognizePage(page, model, keptLines);
-  return `${joinLines(keptLines)}\n${joinOcrLines(ocrLines)}`.trim();
-}
-
 async function correctArabicWords(page: PdfPage, lines: TextLine[], ocr: OcrContext): Promise<string> {
   const otherLines = lines.filter((line) => !isArabicLine(line));
-  const ocrWords = (await ocr.engine.recognizePage(page, ARABIC_MODEL, otherLines)).flat();
+  const ocrWords = (await ocr.engine.recognizeArabicLines(page, otherLines)).flat();
   const correctedLines = lines.map((line) =>
     isArabicLine(line) ? correctLine(line, ocrWords, ocr.arabicAccuracy) : line,
   );
   return joinLines(selectReadableLines(correctedLines));
+}
+
+function appendOcrLines(keptLines: TextLine[], ocrLines: OcrWord[][]): string {
+  return `${joinLines(keptLines)}\n${joinOcrLines(ocrLines)}`.trim();
 }

@@ -10,7 +10,7 @@ import { listRuledLines } from '../../pdf/pageGraphics';
 import { convertToPagePoint, loadBitmap, renderPageWithout, type Size } from '../../pdf/renderPage';
 import type { TextLine } from '../textLines';
 
-export const ARABIC_MODEL = 'ara';
+const ARABIC_MODEL = 'ara';
 /** Tesseract's data packages include no Coptic model. */
 export const OCR_MODELS: Partial<Record<BookLanguage, string>> = {
   ar: ARABIC_MODEL,
@@ -35,14 +35,37 @@ export interface OcrWord {
   box: Box;
 }
 
-/** Runs Tesseract offline. A model is loaded on first use, so a book that needs no OCR pays nothing. */
+/**
+ * Runs Tesseract offline and returns the words of each line. `hiddenLines` are left out of the image, so that the model
+ * does not misread text in other scripts. A model is loaded on first use, so a book that needs no OCR pays nothing.
+ */
 export class OcrEngine {
   private readonly workers = new Map<string, Tesseract.Worker>();
 
-  /** Returns the words of each line. Hiding text in other scripts keeps the model from misreading it. */
-  async recognizePage(page: PdfPage, model: string, hiddenLines: TextLine[]): Promise<OcrWord[][]> {
+  /** Reads a page of unknown layout, column by column. */
+  recognizeScan(page: PdfPage, hiddenLines: TextLine[], model: string): Promise<OcrWord[][]> {
+    return this.recognizePage(page, hiddenLines, model, Tesseract.PSM.AUTO);
+  }
+
+  /** Reads typeset Arabic as one block, because column detection breaks up the lines of narrow table cells. */
+  recognizeArabicLines(page: PdfPage, hiddenLines: TextLine[]): Promise<OcrWord[][]> {
+    return this.recognizePage(page, hiddenLines, ARABIC_MODEL, Tesseract.PSM.SINGLE_BLOCK);
+  }
+
+  async close(): Promise<void> {
+    for (const worker of this.workers.values()) await worker.terminate();
+  }
+
+  private async recognizePage(
+    page: PdfPage,
+    hiddenLines: TextLine[],
+    model: string,
+    segmentationMode: Tesseract.PSM,
+  ): Promise<OcrWord[][]> {
     const worker = this.workers.get(model) ?? (await startWorker(model));
     this.workers.set(model, worker);
+    // Inversion is a second pass over every doubtful line, as light text on a dark ground.
+    await worker.setParameters({ tessedit_pageseg_mode: segmentationMode, tessedit_do_invert: '0' });
 
     const hiddenText = hiddenLines.flatMap(({ glyphs }) => glyphs.map(({ run }) => run.textObject));
     // Tesseract takes table borders for text, and cuts off the letters that are close to them.
@@ -53,26 +76,15 @@ export class OcrEngine {
     const lines = (data.blocks ?? []).flatMap(({ paragraphs }) => paragraphs).flatMap((paragraph) => paragraph.lines);
     return lines.map(({ words }) => words.map((word) => convertWord(word, page, bitmap)));
   }
-
-  async close(): Promise<void> {
-    for (const worker of this.workers.values()) await worker.terminate();
-  }
 }
 
-async function startWorker(model: string): Promise<Tesseract.Worker> {
+function startWorker(model: string): Promise<Tesseract.Worker> {
   const modelPath = createRequire(import.meta.url).resolve(
     `@tesseract.js-data/${model}/4.0.0_best_int/${model}.traineddata.gz`,
   );
   // Without these options, tesseract.js downloads the model and caches it in the working directory.
   const options = { langPath: dirname(modelPath), cacheMethod: 'none' };
-  const worker = await Tesseract.createWorker(model, Tesseract.OEM.LSTM_ONLY, options, SILENT_CONFIG);
-  await worker.setParameters({
-    // Finds columns; the default reads the page as one block.
-    tessedit_pageseg_mode: Tesseract.PSM.AUTO,
-    // Skips a second pass over every doubtful line as light text on a dark ground.
-    tessedit_do_invert: '0',
-  });
-  return worker;
+  return Tesseract.createWorker(model, Tesseract.OEM.LSTM_ONLY, options, SILENT_CONFIG);
 }
 
 function convertWord({ text, confidence, bbox }: Tesseract.Word, page: PdfPage, imageSize: Size): OcrWord {

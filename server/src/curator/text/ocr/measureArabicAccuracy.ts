@@ -5,7 +5,7 @@ import { MIN_BODY_LETTER_COUNT } from '../scannedPages';
 import { buildLines } from '../textLines';
 import { countLetters, partitionArabicLines } from '../textQuality';
 import { alignWords, type AlignedWord } from './alignWords';
-import { ARABIC_MODEL, type OcrEngine } from './OcrEngine';
+import type { OcrEngine } from './OcrEngine';
 
 /** Positions in the book, ordered so that the first few are already spread over it. */
 const SAMPLE_POSITIONS = [4, 2, 6, 3, 5, 1, 7, 0].map((eighths) => eighths / 8);
@@ -45,7 +45,7 @@ async function samplePage(page: PdfPage, { engine, language }: SamplingOptions):
   const { arabicLines, otherLines } = partitionArabicLines(lines, language);
   if (countLetters(arabicLines) < MIN_BODY_LETTER_COUNT) return undefined;
 
-  const ocrWords = (await engine.recognizePage(page, ARABIC_MODEL, otherLines)).flat();
+  const ocrWords = (await engine.recognizeArabicLines(page, otherLines)).flat();
   return arabicLines
     .flatMap((line) => alignWords(line, ocrWords))
     .filter(({ confidence }) => confidence >= MIN_REFERENCE_CONFIDENCE);
