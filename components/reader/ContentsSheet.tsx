@@ -1,4 +1,6 @@
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { CardList } from '@/components/ui/CardList';
 import { Sheet } from '@/components/ui/Sheet';
@@ -23,6 +25,17 @@ interface ContentsSheetProps {
   onClose: () => void;
 }
 
+/** Mounts `children` once the sheet has its height. Until then a list is as tall as its content and cannot scroll. */
+function MeasuredArea({ children }: { children: ReactNode }) {
+  const [height, setHeight] = useState(0);
+
+  return (
+    <View style={styles.area} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      {height > 0 && children}
+    </View>
+  );
+}
+
 export function ContentsSheet({ book, chapters, currentPage, onSelectPage, onClose }: ContentsSheetProps) {
   const { t } = useTranslation('reader');
   const { height, fontScale } = useWindowLayout();
@@ -45,16 +58,22 @@ export function ContentsSheet({ book, chapters, currentPage, onSelectPage, onClo
   return (
     <Sheet title={t('contents')} subtitle={book.title} isTall={isLong} onClose={onClose}>
       {isLong ? (
-        <SheetList
-          items={chapters}
-          getItemKey={(chapter) => chapter.id}
-          getItemLayout={(_chapters, index) => ({ index, length: itemHeight, offset: index * itemHeight })}
-          initialScrollIndex={Math.max(0, currentIndex - LEADING_ROW_COUNT)}
-          renderItem={renderChapter}
-        />
+        <MeasuredArea>
+          <SheetList
+            items={chapters}
+            getItemKey={(chapter) => chapter.id}
+            getItemLayout={(_chapters, index) => ({ index, length: itemHeight, offset: index * itemHeight })}
+            initialScrollIndex={Math.max(0, currentIndex - LEADING_ROW_COUNT)}
+            renderItem={renderChapter}
+          />
+        </MeasuredArea>
       ) : (
         <CardList>{chapters.map(renderChapter)}</CardList>
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+});

@@ -7,9 +7,10 @@ import { readResumePage } from '@/lib/reading/readingStateRepository';
 /** Reads the page to resume at, once per mount. A cached page could be from before the book was last read. */
 export function useResumePage({ id, pageCount }: Book): number | undefined {
   const { userDatabase } = useServices();
-  return useQuery({
+  const { data, isFetchedAfterMount } = useQuery({
     queryKey: ['resumePage', id, pageCount],
     queryFn: () => readResumePage(userDatabase, { id, pageCount }),
-    gcTime: 0,
-  }).data;
+    refetchOnMount: 'always',
+  });
+  return isFetchedAfterMount ? data : undefined;
 }

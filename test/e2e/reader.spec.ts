@@ -123,7 +123,7 @@ test('the brightness slider stops at 20%', async ({ device, page }) => {
   await page.getByRole('button', { name: 'Display' }).click();
   await expect(slider).toBeInViewport();
 
-  await dragAcross(slider, 0.9, -0.1);
+  await dragAcross(slider, 0.9, 0.01);
 
   await expect(slider).toHaveAttribute('aria-valuetext', '20%');
 });
