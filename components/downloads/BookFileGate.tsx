@@ -5,11 +5,11 @@ import { ScreenScrollView } from '@/components/ui/Screen';
 import { useBook } from '@/hooks/catalog/useBooks';
 import { useOpenFile } from '@/hooks/downloads/useOpenFile';
 import { useQueueSelector } from '@/hooks/downloads/useQueue';
+import { useNetworkState } from '@/hooks/useNetworkState';
 import { useServices } from '@/hooks/useServices';
 import type { Book } from '@/lib/catalog/book';
 import type { BookFile } from '@/lib/downloads/bookFile';
 import { getLocalBook, type LocalBook } from '@/lib/downloads/localBook';
-import { useNetworkState } from '@/hooks/useNetworkState';
 
 import { FailedState } from './gate/FailedState';
 import { FetchingState } from './gate/FetchingState';

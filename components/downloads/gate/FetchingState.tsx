@@ -41,13 +41,11 @@ export function FetchingState({ file }: { file: BookFile }) {
 
 const styles = StyleSheet.create({
   container: {
-    flexGrow: 1,
-    alignSelf: 'center',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.xl,
     width: '100%',
     maxWidth: 340,
+    margin: 'auto',
     padding: SPACING.lg,
   },
   section: { alignSelf: 'stretch', gap: SPACING.xs },

@@ -1,9 +1,9 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 
 import { BookRow } from '@/components/catalog/BookRow';
 import { openBookDetail, openReader } from '@/components/navigation/routes';

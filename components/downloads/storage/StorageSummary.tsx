@@ -49,7 +49,7 @@ export function StorageSummary() {
         {usedKinds.map(({ name, color }) => (
           <View key={name} style={styles.legendItem}>
             <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-            <AppText variant="secondary" color="textSecondary" style={styles.legendLabel}>
+            <AppText variant="secondary" color="textSecondary">
               {t(`storage.kind.${name}`)}
             </AppText>
             <AppText variant="secondaryStrong">{formatSize(usage[name])}</AppText>
@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
   totals: { justifyContent: 'space-between' },
   track: { flexDirection: 'row', gap: 2, height: 8, borderRadius: RADIUS.pill, overflow: 'hidden' },
   segment: { flexShrink: 1, minWidth: 8, borderRadius: RADIUS.pill },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
-  legendLabel: { flexShrink: 1 },
+  legendItem: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, maxWidth: '100%' },
   swatch: { width: 8, height: 8, borderRadius: RADIUS.pill },
 });

@@ -1,3 +1,5 @@
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
+
 import { setUpDownloadHarness } from '@/test/support/downloadHarness';
 import { setFaultAfterFirstRange } from '@/test/support/downloadRequests';
 import { waitUntil } from '@/test/support/waitUntil';
@@ -147,11 +149,12 @@ describe('cancel', () => {
 });
 
 describe('a command during a file operation', () => {
+  /** The returned function finishes the operation, after and before all work that does not wait for I/O. */
   async function startAndSuspend(book, methodName) {
-    const finishOperation = app.suspendFileOperation(methodName);
+    const resumeOperation = app.suspendFileOperation(methodName);
     await app.downloads.requestDownloads([book]);
     await waitUntil(() => app.fileStore[methodName].mock.calls.length > 0);
-    return finishOperation;
+    return () => waitForNextTurn().then(resumeOperation).then(waitForNextTurn);
   }
 
   const METHOD_NAMES = ['appendBytes', 'computeSha256', 'renameFile'];
@@ -161,7 +164,7 @@ describe('a command during a file operation', () => {
     const finishOperation = await startAndSuspend(book, methodName);
 
     const cancellation = app.downloads.sendCommand({ type: 'cancel', bookId: book.id });
-    setImmediate(finishOperation);
+    await finishOperation();
     await cancellation;
 
     expect(await app.getStoredState()).toEqual({ rows: [], fileNames: [] });
@@ -173,7 +176,7 @@ describe('a command during a file operation', () => {
 
     await app.downloads.sendCommand({ type: 'pause' });
     await app.downloads.sendCommand({ type: 'resume' });
-    setImmediate(finishOperation);
+    await finishOperation();
     await app.waitUntilSettled(book);
 
     expect(app.getRequestOffsets(book)).toEqual([0, INITIAL_RANGE_BYTES]);

@@ -43,6 +43,7 @@ class Simulation extends DownloadHarness {
       else this.closeFunctionsByBookId.set(book.id, this.downloads.openBook(book));
     },
     dropConnection: () => [false, true].forEach((isConnected) => this.platform.network.setState({ isConnected })),
+    createOrphan: () => this.fileStore.appendBytes('orphan.pdf.part', new Uint8Array(1)),
     clearFaults: () => this.server.clearFaults(),
   };
 
