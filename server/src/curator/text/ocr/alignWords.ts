@@ -14,6 +14,8 @@ const WORD_GLYPH = /^$|[\p{L}\ufffd]/u;
 const STROKE_HEIGHT_EM = 0.2;
 /** Tesseract's boxes are inexact, so two words match when they share this much of their widths. */
 const MIN_OVERLAP_RATIO = 0.6;
+const MAX_DROPPED_LETTER_COUNT = 2;
+const HAMZA = '\u0621';
 
 /** A word as both the text layer and OCR read it. */
 export interface AlignedWord {
@@ -70,8 +72,9 @@ function getOverlapRatio(extent: Extent, other: Extent): number {
   return (Math.min(extent.right, other.right) - Math.max(extent.left, other.left)) / (extent.right - extent.left);
 }
 
-/** Allows for Tesseract's two habitual errors: it drops an initial alef, and reads the Arabic comma as a hamza. */
+/** Allows for Tesseract's habitual errors: it drops letters at a word's edge, and reads the Arabic comma as a hamza. */
 function isSameWord(layerText: string, ocrText: string): boolean {
   const layerWord = foldArabic(layerText);
-  return [layerWord, layerWord.replace(/^\u0627/, ''), `${layerWord}\u0621`].includes(foldArabic(ocrText));
+  const ocrWord = foldArabic(ocrText);
+  return `${layerWord}${HAMZA}`.includes(ocrWord) && layerWord.length - ocrWord.length <= MAX_DROPPED_LETTER_COUNT;
 }

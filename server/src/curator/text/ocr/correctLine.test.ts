@@ -19,6 +19,7 @@ it.each([
   ['keeps a word that OCR doubts', 'كتاب', 'كثاب', 0.4, 'كتاب'],
   ['keeps the tashkeel of a word that OCR confirms', 'كِتَاب', 'كتاب', 0.9, 'كِتَاب'],
   ['keeps an initial alef that OCR drops', 'الرب', 'لرب', 0.9, 'الرب'],
+  ['keeps a final letter that OCR drops', 'شمال', 'شما', 0.9, 'شمال'],
   ['ignores a comma that OCR reads as a hamza', 'ربنا', 'ربناء', 0.9, 'ربنا'],
   ['replaces a word with an unmapped glyph even in doubt', 'ك\ufffdاب', 'كتاب', 0.4, 'كتاب'],
   ['replaces a word with tanween inside even in doubt', 'سلًم', 'سلام', 0.4, 'سلام'],
