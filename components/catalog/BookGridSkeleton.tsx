@@ -18,7 +18,7 @@ export function BookGridSkeleton() {
       <SkeletonBlock width="100%" height={MIN_TOUCH_SIZE} borderRadius={RADIUS.card} />
       {Array.from({ length: ROW_COUNT * columnCount }, (_value, index) => (
         <View key={index} style={styles.tile}>
-          <SkeletonBlock width={tileWidth} height={getCoverHeight(tileWidth)} />
+          <SkeletonBlock width={tileWidth} height={columnCount > 1 ? getCoverHeight(tileWidth) : tileWidth / 3} />
           <SkeletonBlock width="90%" height={10} />
           <SkeletonBlock width="55%" height={10} />
         </View>

@@ -77,8 +77,8 @@ test.describe('with 5,000 books', () => {
     await device.launchApp({ serverUrl: faultServer.url, path: '/library' });
   });
 
-  test('the grid keeps fewer than 100 tiles mounted after scrolling past 200', async ({ page }) => {
-    await page.getByText('5000 books').hover();
+  test('the grid keeps fewer than 100 tiles mounted after scrolling past 200', async ({ page, faultServer }) => {
+    await page.getByText(`${faultServer.books.length} books`).hover();
 
     await expect(async () => {
       await page.mouse.wheel(0, 2000);

@@ -22,10 +22,10 @@ import { BookHeading } from './BookHeading';
 const MIN_COVER_WIDTH = 104;
 const MAX_COVER_WIDTH = 300;
 
-/** The cover above the details on a phone, and beside them on a tablet. */
+/** The cover above the details on a phone, and beside them on a tablet. At large text, Read precedes the facts. */
 export function BookDetails({ book, isUnpublished }: { book: Book; isUnpublished: boolean }) {
   const { t } = useTranslation(['catalog', 'common']);
-  const { width, height, isWide } = useWindowLayout();
+  const { width, height, isWide, isStacked } = useWindowLayout();
   const coverWidth = clampNumber(Math.round(isWide ? width / 4 : height / 5), MIN_COVER_WIDTH, MAX_COVER_WIDTH);
   const readingState = useReadingStates().data?.find(({ bookId }) => bookId === book.id);
 
@@ -36,12 +36,13 @@ export function BookDetails({ book, isUnpublished }: { book: Book; isUnpublished
       </View>
       <View style={[styles.details, isWide && styles.fill]}>
         <BookHeading book={book} />
-        <BookFacts book={book} />
+        {!isStacked && <BookFacts book={book} />}
         {isUnpublished && (
           <Notice icon={BookX} title={t('common:bookUnavailable')} message={t('detail.unpublishedDownloadMessage')} />
         )}
         {readingState && isInProgress(readingState) && <ReadingProgress state={readingState} />}
         <BookActions book={book} />
+        {isStacked && <BookFacts book={book} />}
         {book.isSearchable === false && (
           <Notice
             icon={SearchSlash}

@@ -15,6 +15,7 @@ import { openLibrary } from '../openLibrary';
 /** A longer title is set smaller, so that it shows in full and Read stays on a phone's first screen. */
 const LONG_TITLE_LENGTH = 56;
 const LONG_TITLE_SCALE = 0.76;
+const WIDE_TITLE_SCALE = 1.35;
 /** Beyond this, a word such as "Incarnation" no longer fits on one line at 320 dp. */
 const MAX_TITLE_FONT_SCALE = 1.5;
 
@@ -22,6 +23,7 @@ const MAX_TITLE_FONT_SCALE = 1.5;
 export function BookHeading({ book: { title, author, category } }: { book: Book }) {
   const { t } = useTranslation('catalog');
   const { isWide } = useWindowLayout();
+  const titleScale = (isWide ? WIDE_TITLE_SCALE : 1) * (title.length > LONG_TITLE_LENGTH ? LONG_TITLE_SCALE : 1);
   const align = isWide ? 'start' : 'center';
 
   return (
@@ -40,7 +42,7 @@ export function BookHeading({ book: { title, author, category } }: { book: Book 
         role="heading"
         variant="bookTitleLarge"
         align={align}
-        scale={title.length > LONG_TITLE_LENGTH ? LONG_TITLE_SCALE : 1}
+        scale={titleScale}
         maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={styles.title}
       >

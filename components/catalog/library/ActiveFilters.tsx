@@ -6,11 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { SPACING } from '@/constants/layout';
 import type { Library } from '@/hooks/catalog/useLibrary';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { FACETS, getOptionLabel, toggleOption, type Facet } from '@/lib/catalog/facets';
 
-/** A removable chip for each selected option. */
+/** A removable chip for each selected option. At large text they would push the books off screen, so none shows. */
 export function ActiveFilters({ library }: { library: Library }) {
   const { t } = useTranslation('catalog');
+  const { isStacked } = useWindowLayout();
   const { selection } = library.filter;
 
   function renderChip(facet: Facet, optionId: string) {
@@ -34,7 +36,7 @@ export function ActiveFilters({ library }: { library: Library }) {
 
   return (
     <View style={styles.row}>
-      {chips}
+      {!isStacked && chips}
       {library.books.length > 0 && (
         <Button variant="text" size="small" label={t('library.clearFilters')} onPress={library.clearFilters} />
       )}

@@ -1,7 +1,7 @@
+import type { Scenario } from './scenario';
 import { checkFacetOption, closeFacetSheet } from '../steps/catalog';
 import { expectCurrentPage, goToPage } from '../steps/reader';
 import { expect } from '../support/fixtures';
-import type { Scenario } from './scenario';
 
 const COVERLESS_BOOKS = [
   { id: 'agpeya', title: 'الأجبية المقدسة', language: 'ar' },
@@ -86,7 +86,7 @@ export const loadFirstCatalog: Scenario = async ({ device, page, faultServer, t,
   faultServer.publishBook({ id: 'sayings', title: 'Sayings of the Desert Fathers', pageTexts: ['', ''] });
   faultServer.setFault({ type: 'notFound' }, { pathPattern: 'cover' });
   await page.getByRole('button', { name: t('catalog:refresh.action') }).click();
-  await expect(page.getByText('Sayings of the Desert Fathers')).toHaveCount(2);
+  await expect(page.getByText(COVERLESS_BOOKS[0].title)).toHaveCount(2);
   await inspectState('home-missing-covers');
 
   await page.getByRole('button', { name: 'Sayings of the Desert Fathers' }).click();

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import type { FaultServer } from '@/dev/fault-server';
+import { renderApp } from '@/test/support/renderApp';
+
+import { pressControl, startCatalogServer } from './catalogSteps';
+
+let server: FaultServer;
+
+beforeEach(async () => {
+  server = await startCatalogServer();
+});
+
+afterEach(() => server.close());
+
+it('shows the version and the time of the last refresh in Settings', async () => {
+  await renderApp({ path: '/settings', serverUrl: server.url });
+
+  expect(await screen.findByRole('button', { name: 'Catalog version 4' })).toHaveTextContent(/Last refreshed: /);
+});
+
+it('refreshes the catalog when its row in Settings is pressed', async () => {
+  await renderApp({ path: '/settings', serverUrl: server.url });
+  await screen.findByText('Catalog version 4');
+  server.publishBook({ id: 'psalmody' });
+
+  await pressControl('button', 'Catalog version 4');
+
+  expect(await screen.findByText('Catalog version 5')).toBeVisible();
+});
