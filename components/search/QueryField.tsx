@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { useCaretEditing } from '@/hooks/search/useCaretEditing';
 import { useTheme } from '@/hooks/useTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { MAX_QUERY_LENGTH } from '@/lib/search/searchPages';
 
 import { CopticLetterPanel } from './CopticLetterPanel';
@@ -23,7 +24,8 @@ interface QueryFieldProps extends Pick<InputBoxProps, 'label' | 'value' | 'onCha
 
 /** The full-text search field and, below it, its panel of Coptic letters. The parent sets the gap between them. */
 export function QueryField({ onSubmit, ...fieldProps }: QueryFieldProps) {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['search', 'common']);
+  const { isStacked } = useWindowLayout();
   const { colors } = useTheme();
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const editing = useCaretEditing(fieldProps.value, fieldProps.onChangeText, MAX_QUERY_LENGTH);
@@ -48,6 +50,7 @@ export function QueryField({ onSubmit, ...fieldProps }: QueryFieldProps) {
       <SearchField
         {...fieldProps}
         {...editing.inputProps}
+        placeholder={isStacked ? t('common:screens.search') : fieldProps.label}
         maxLength={MAX_QUERY_LENGTH}
         onSubmitEditing={onSubmit}
         trailing={panelToggle}

@@ -9,11 +9,12 @@ export function ResultSummary({ result }: { result: SearchResult }) {
   const { t } = useTranslation('search');
   const hitCount = result.books.reduce((sum, { hits }) => sum + hits.length, 0);
   const count = result.totalPageCount;
+  const truncationKey = result.isCountPartial ? 'results.truncatedAtLeast' : 'results.truncated';
 
   return (
     <View role="status" aria-live="polite">
       <AppText variant="secondary" color="textSecondary">
-        {hitCount < count ? t('results.truncated', { hitCount, pageCount: count }) : t('results.pageCount', { count })}
+        {hitCount < count ? t(truncationKey, { hitCount, pageCount: count }) : t('results.pageCount', { count })}
       </AppText>
     </View>
   );

@@ -79,6 +79,15 @@ it('returns 200 hits in all and counts the rest', async () => {
   expect(totalPageCount).toBe(225);
 });
 
+it('stops counting at 20,000 pages and leaves out the book whose count is incomplete', async () => {
+  for (const bookId of ['a', 'b', 'c']) await indexBook(database, bookId, Array(7000).fill('amen'));
+
+  const result = await searchPages(database, 'amen');
+
+  expect(result).toMatchObject({ totalPageCount: 20_000, isCountPartial: true });
+  expect(result.books.map(({ matchingPageCount }) => matchingPageCount)).toEqual([7000, 7000]);
+});
+
 it.each(['grace', 'gr'])('searches only the given book for "%s"', async (query) => {
   for (const bookId of ['first', 'second', 'third']) await indexBook(database, bookId, ['grace']);
 

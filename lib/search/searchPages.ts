@@ -12,6 +12,12 @@ export const MAX_HITS_PER_BOOK = 20;
 /** The limit of the search field. Each character adds a trigram lookup to the query. */
 export const MAX_QUERY_LENGTH = 120;
 
+/**
+ * Counting stops after this many matching pages, so a query such as "th" costs the same in any library. Its books are
+ * then ranked among those that were indexed first, which include the reader's own.
+ */
+export const MAX_COUNTED_PAGES = 20_000;
+
 const TRIGRAM_LENGTH = 3;
 
 export interface BookHits {
@@ -27,6 +33,8 @@ export interface SearchResult {
   books: BookHits[];
   /** Counts the pages beyond the hit limits too. */
   totalPageCount: number;
+  /** True if counting stopped at `MAX_COUNTED_PAGES`. */
+  isCountPartial: boolean;
 }
 
 export interface SearchOptions {
@@ -36,23 +44,29 @@ export interface SearchOptions {
   signal?: AbortSignal;
 }
 
-interface MatchRow extends Omit<BookHits, 'hits'>, Omit<SearchResult, 'books'> {
+interface MatchRow extends Omit<BookHits, 'hits'>, Pick<SearchResult, 'totalPageCount'> {
   entryKey: number;
   pagesJson: string;
+  /** The entry in which counting stopped, if it did. */
+  partialEntryKey: number | null;
 }
 
-const EMPTY_RESULT: SearchResult = { books: [], totalPageCount: 0 };
+const EMPTY_RESULT: SearchResult = { books: [], totalPageCount: 0, isCountPartial: false };
 
 /** FTS5 ignores a rowid limit that is not an INTEGER, and expo-sqlite may bind a number as a REAL. */
 const MATCH_SQL = `
   WITH matches AS (
-    SELECT rowid / ${PAGE_KEYS_PER_ENTRY} AS entryKey, count(*) AS matchingPageCount,
-      json_group_array(rowid % ${PAGE_KEYS_PER_ENTRY}) AS pagesJson
-    FROM pageIndex
-    WHERE pageIndex MATCH ? AND rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER)
+    SELECT pageKey / ${PAGE_KEYS_PER_ENTRY} AS entryKey, count(*) AS matchingPageCount,
+      json_group_array(pageKey % ${PAGE_KEYS_PER_ENTRY}) AS pagesJson
+    FROM (
+      SELECT rowid AS pageKey FROM pageIndex
+      WHERE pageIndex MATCH ? AND rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER)
+      ORDER BY rowid LIMIT ${MAX_COUNTED_PAGES}
+    )
     GROUP BY entryKey
   )
-  SELECT matches.*, bookId, sum(matchingPageCount) OVER () AS totalPageCount
+  SELECT matches.*, bookId, sum(matchingPageCount) OVER () AS totalPageCount,
+    (SELECT max(entryKey) FROM matches HAVING sum(matchingPageCount) = ${MAX_COUNTED_PAGES}) AS partialEntryKey
   FROM matches JOIN indexEntries USING (entryKey)
   WHERE state = 'complete'
   ORDER BY matchingPageCount DESC, bookId
@@ -115,8 +129,11 @@ export async function searchPages(
 
     const expression = await createMatchExpression(transaction, foldedQuery);
     const rows = await transaction.runQuery<MatchRow>(MATCH_SQL, [expression, ...pageKeyRange]);
-    const { totalPageCount } = rows[0] ?? EMPTY_RESULT;
-    const books = await loadHits(transaction, rows, bookId === undefined ? MAX_HITS_PER_BOOK : MAX_HIT_COUNT);
-    return { books, totalPageCount };
+    if (!rows[0]) return EMPTY_RESULT;
+
+    const { totalPageCount, partialEntryKey } = rows[0];
+    const countedRows = rows.length > 1 ? rows.filter(({ entryKey }) => entryKey !== partialEntryKey) : rows;
+    const books = await loadHits(transaction, countedRows, bookId === undefined ? MAX_HITS_PER_BOOK : MAX_HIT_COUNT);
+    return { books, totalPageCount, isCountPartial: partialEntryKey !== null };
   });
 }
