@@ -5,26 +5,26 @@ import { createLocale } from './createLocale';
 const english = createLocale('en').formatter;
 
 it.each([
-  ['en', 'arabicIndic', '18.4 MB'],
-  ['de', 'arabicIndic', '18,4 MB'],
-  ['fr', 'arabicIndic', '18,4 Mo'],
-  ['ar', 'arabicIndic', '١٨٫٤ م.ب'],
-  ['ar', 'western', '18.4 م.ب'],
+  ['en', 'arabicIndic', '18.4\u00A0MB'],
+  ['de', 'arabicIndic', '18,4\u00A0MB'],
+  ['fr', 'arabicIndic', '18,4\u00A0Mo'],
+  ['ar', 'arabicIndic', '١٨٫٤\u00A0م.ب'],
+  ['ar', 'western', '18.4\u00A0م.ب'],
 ])('formats a size in %s with the digit setting %s', (language, digitStyle, expectedText) => {
   expect(stripIsolates(createLocale(language, digitStyle).formatter.formatSize(18_400_000))).toBe(expectedText);
 });
 
 it.each([
-  [0, '0 KB'],
-  [999_700, '1 MB'],
-  [412_300_000, '412 MB'],
-  [3_140_000_000, '3.1 GB'],
+  [0, '0\u00A0KB'],
+  [999_700, '1\u00A0MB'],
+  [412_300_000, '412\u00A0MB'],
+  [3_140_000_000, '3.1\u00A0GB'],
 ])('formats %d bytes as %s', (byteCount, expectedText) => {
   expect(english.formatSize(byteCount)).toBe(expectedText);
 });
 
 it('formats progress in the unit of the total', () => {
-  expect(english.formatSizeProgress(400_000, 18_400_000)).toBe('0.4 of 18.4 MB');
+  expect(english.formatSizeProgress(400_000, 18_400_000)).toBe('0.4 of 18.4\u00A0MB');
 });
 
 it.each([

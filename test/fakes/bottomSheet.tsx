@@ -7,7 +7,12 @@ export {
 } from 'react-native';
 
 /** A sheet without animation. Unlike the library's own mock, it calls `onClose` when it is closed. */
-export default function BottomSheet({ ref, onClose, children }) {
+export default function BottomSheet({ ref, onClose, handleComponent: Handle, children }) {
   useImperativeHandle(ref, () => ({ forceClose: onClose }));
-  return children;
+  return (
+    <>
+      <Handle />
+      {children}
+    </>
+  );
 }

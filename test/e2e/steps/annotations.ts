@@ -1,8 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { createLocale } from '@/lib/i18n/createLocale';
-
-const translateToEnglish = createLocale('en').i18n.t;
+import { translateToEnglish } from '../support/translateToEnglish';
 
 /** Adds a note to the Reader's current page. */
 export async function addNote(page: Page, text: string, t = translateToEnglish) {
