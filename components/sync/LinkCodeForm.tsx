@@ -23,6 +23,7 @@ export function LinkCodeForm({ form }: { form: LinkCodeFormState }) {
   function getErrorMessage(): string | undefined {
     if (form.problem === null) return undefined;
     if (form.problem.code === 'mistyped') return t('link.mistyped');
+    if (form.problem.code === 'failed') return t('link.failed');
     return t('link.wrongLength', { length: form.problem.length, expectedLength: LINK_CODE_LENGTH });
   }
 

@@ -8,10 +8,16 @@ import { parseLinkCode, type LinkCodeProblem } from '@/lib/sync/linkCode';
 export type LinkCodeFormState = ReturnType<typeof useLinkCodeForm>;
 
 export function useLinkCodeForm(onLinked: () => void) {
-  const { clipboard, sync } = useServices();
+  const { clipboard, logger, sync } = useServices();
   const [code, setCode] = useState('');
-  const [problem, setProblem] = useState<LinkCodeProblem | null>(null);
-  const linkMutation = useMutation({ mutationFn: sync.linkDevice });
+  const [problem, setProblem] = useState<LinkCodeProblem | { code: 'failed' } | null>(null);
+  const linkMutation = useMutation({
+    mutationFn: sync.linkDevice,
+    onError(error) {
+      logger.warn('Linking the device failed', error);
+      setProblem({ code: 'failed' });
+    },
+  });
   const pasteMutation = useMutation({ mutationFn: () => clipboard.readText(), onSuccess: changeCode });
 
   function changeCode(text: string) {

@@ -24,7 +24,7 @@ async function startFullExchange(database: Database, store: SyncStore): Promise<
 }
 
 /** Merges every page after `since`, and returns the cursor after the last. */
-async function pullRecords(database: Database, store: SyncStore, since: string): Promise<string> {
+async function pullRecords(database: Database, store: SyncStore, since: string | null): Promise<string> {
   for (let pageCursor = since; ;) {
     const { records, cursor, hasMore } = await store.pull(pageCursor);
     const changedResources = [...new Set(records.map((record) => record.type))];
@@ -57,6 +57,17 @@ async function pushRecords(database: Database, store: SyncStore, since: string):
       await markRecordsPushed(transaction, batch);
       await updateCheckpoint(transaction, { cursor });
     });
+  }
+}
+
+/** Merges whatever `store` holds, without opening it or writing to it. */
+export async function importRecords(database: Database, store: SyncStore): Promise<void> {
+  await database.runTransaction([], markAllRecordsPending);
+  try {
+    await pullRecords(database, store, null);
+  } catch (error) {
+    const isStoreEmpty = isRefusal(error, 'namespace-erased') || isRefusal(error, 'cursor-expired');
+    if (!isStoreEmpty) throw error;
   }
 }
 

@@ -58,7 +58,7 @@ export function createServerSyncStore(
       return cursor;
     },
     async pull(since) {
-      const path = `${RECORDS_PATH}?since=${encodeURIComponent(since)}`;
+      const path = since === null ? RECORDS_PATH : `${RECORDS_PATH}?since=${encodeURIComponent(since)}`;
       const page = await fetchJson<Schemas['SyncPage']>(path, { method: 'GET' });
       return { ...page, records: decryptValidRecords(page.records) };
     },

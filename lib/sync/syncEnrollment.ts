@@ -2,8 +2,10 @@
 import type { CoreServices } from '@/lib/coreServices';
 
 import { getCheckpoint, updateCheckpoint } from './checkpointRepository';
+import { importRecords } from './exchangeRecords';
 import { getKeyId, readSyncKey, SYNC_KEY_BYTES, writeSyncKey } from './syncKey';
 import type { KeyProblem } from './syncStatus';
+import type { SyncStoreFactory } from './syncStore';
 
 type EnrollmentServices = Pick<CoreServices, 'cloudAccount' | 'getRandomBytes' | 'settings' | 'userDatabase'>;
 
@@ -29,9 +31,24 @@ async function enrollWithKeyId({ userDatabase, settings }: EnrollmentServices, k
 }
 
 /** Turns sync on with `syncKey`, which replaces the account's key. */
-export async function enrollWithKey(services: EnrollmentServices, syncKey: Uint8Array): Promise<void> {
+async function enrollWithKey(services: EnrollmentServices, syncKey: Uint8Array): Promise<void> {
   await writeSyncKey(services.cloudAccount, syncKey);
   await enrollWithKeyId(services, getKeyId(syncKey));
+}
+
+/** Turns sync on with another device's key. Records under the replaced key become unreachable, so they are merged first. */
+export async function enrollWithLinkedKey(
+  services: EnrollmentServices,
+  linkedKey: Uint8Array,
+  connectStore: SyncStoreFactory,
+): Promise<void> {
+  const accountKey = await readSyncKey(services.cloudAccount);
+  const { keyId } = await getCheckpoint(services.userDatabase);
+  // A key that has changed since enrollment may be another person's.
+  if (accountKey !== null && (keyId === null || keyId === getKeyId(accountKey))) {
+    await importRecords(services.userDatabase, connectStore(accountKey));
+  }
+  await enrollWithKey(services, linkedKey);
 }
 
 /** Turns sync on with the account's key. Creates one only if a successful read shows that there is none. */

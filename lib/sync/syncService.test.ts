@@ -83,6 +83,29 @@ describe('while sync is on', () => {
     expect(await listFavorites(tablet)).toEqual(['agpeya', 'synaxarium']);
   });
 
+  it("keeps the records of the account's key when a reinstalled device is linked to another key", async () => {
+    const reinstalledPhone = await launchDevice({ cloudAccount: phone.cloudAccount });
+
+    await reinstalledPhone.sync.linkDevice(Buffer.from(OTHER_SECRET, 'hex'));
+
+    expect(await listFavorites(reinstalledPhone)).toEqual(['agpeya']);
+  });
+
+  it("keeps the account's key when its records cannot be pulled before linking", async () => {
+    const secret = await phone.cloudAccount.readSecret();
+    server.handleSyncRequest.mockRejectedValueOnce(new TypeError('Connection refused'));
+
+    await expect(phone.sync.linkDevice(Buffer.from(OTHER_SECRET, 'hex'))).rejects.toThrow('Connection refused');
+
+    expect(await phone.cloudAccount.readSecret()).toBe(secret);
+  });
+
+  it('links a device whose synced data was deleted', async () => {
+    await phone.sync.eraseSyncedData();
+
+    expect(await phone.sync.linkDevice(Buffer.from(OTHER_SECRET, 'hex'))).toBe('synced');
+  });
+
   it('pushes at launch a change made before the app was killed', async () => {
     await phone.sync.stop();
     await setFavorite(phone.userDatabase, 'synaxarium', true);

@@ -12,7 +12,7 @@ import {
   endEnrollmentAfterErase,
   enrollDevice,
   enrollWithAccountKey,
-  enrollWithKey,
+  enrollWithLinkedKey,
   requireEnrolledKey,
 } from './syncEnrollment';
 import { startSyncScheduler } from './syncScheduler';
@@ -82,20 +82,24 @@ export function startSyncService(services: CoreServices): SyncService {
     }
   }
 
-  /** Calls made during a sync share the one that follows it. */
-  function syncNow(): Promise<SyncStatus> {
-    queuedSync ??= runExclusively(async () => {
+  function enqueueSync(): Promise<SyncStatus> {
+    return runExclusively(async () => {
       queuedSync = null;
       if (!isStopped) await syncAndUpdateState();
       return state.getState().status;
     });
+  }
+
+  /** Calls made during a sync share the one that follows it. */
+  function syncNow(): Promise<SyncStatus> {
+    queuedSync ??= enqueueSync();
     return queuedSync;
   }
 
   /** Interrupts the running sync, so that `command` does not wait for the network. */
   async function runCommand(command: () => Promise<void>): Promise<SyncStatus> {
     requestController.abort();
-    const [, status] = await Promise.all([runExclusively(command, COMMAND_PRIORITY), syncNow()]);
+    const [, status] = await Promise.all([runExclusively(command, COMMAND_PRIORITY), enqueueSync()]);
     return status;
   }
 
@@ -107,7 +111,7 @@ export function startSyncService(services: CoreServices): SyncService {
     enableSync: () => runCommand(() => enrollDevice(services)),
     disableSync: () => runCommand(() => settings.updateSettings({ syncEnabled: false })),
     acceptAccountKey: () => runCommand(() => enrollWithAccountKey(services)),
-    linkDevice: (syncKey) => runCommand(() => enrollWithKey(services, syncKey)),
+    linkDevice: (syncKey) => runCommand(() => enrollWithLinkedKey(services, syncKey, connectStore)),
     eraseSyncedData: () =>
       runCommand(async () => {
         await connectStore(await requireEnrolledKey(services)).erase();

@@ -10,12 +10,14 @@ interface SyncPage {
 export interface SyncStore {
   /** Creates the remote copy, or reopens an erased one. Returns the cursor before its first record. */
   open(): Promise<string>;
-  /** Returns one page of the records written after `since`. */
-  pull(since: string): Promise<SyncPage>;
+  /** Returns one page of the records written after `since`. `null` starts at the first record. */
+  pull(since: string | null): Promise<SyncPage>;
   /** Writes `records` atomically, provided that nothing was written after `since`. Returns the cursor after them. */
   push(records: SyncRecord[], since: string): Promise<string>;
   erase(): Promise<void>;
 }
+
+export type SyncStoreFactory = (syncKey: Uint8Array) => SyncStore;
 
 /**
  * - `pull-required`: another device wrote after the cursor.

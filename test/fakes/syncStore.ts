@@ -47,9 +47,9 @@ export function createMemorySyncStore(getKey = getRecordKey) {
       isErased = false;
       return formatCursor(0);
     },
-    async pull(since: string) {
+    async pull(since: string | null) {
       throwIfArmed('pullRequest');
-      const latestRecords = new Set(listRecords(parseSequence(since)));
+      const latestRecords = new Set(listRecords(parseSequence(since ?? formatCursor(0))));
       const records = writeLog.filter((record) => latestRecords.has(record)).slice(0, PAGE_SIZE);
       const hasMore = latestRecords.size > PAGE_SIZE;
       return {

@@ -173,6 +173,17 @@ describe('Link a device', () => {
     expect(await readSyncKey(cloudAccount)).toEqual(SYNC_KEY);
   });
 
+  it('keeps the typed code when linking fails', async () => {
+    const { field } = await renderCodeForm();
+    jest.spyOn(cloudAccount, 'writeSecret').mockRejectedValueOnce(new Error('The keychain is locked'));
+
+    fireEvent.changeText(field, LINK_CODE);
+    await submitDisplayedCode(LINK_CODE);
+
+    expect(await screen.findByRole('alert', { name: /^Couldn't link this device/ })).toBeVisible();
+    expect(field).toHaveDisplayValue(LINK_CODE);
+  });
+
   it.each([
     [`Z${LINK_CODE.slice(1)}`, /^This code has a typo/],
     [FIRST_GROUP, 'A code has 56 letters and digits. You entered 4.'],

@@ -8,10 +8,10 @@ import { syncNamespaces, syncRecords, type SyncNamespace } from './syncTables';
 
 interface PullRequest {
   tokenHash: string;
-  since: SyncCursor;
+  since?: SyncCursor;
 }
 
-interface PushRequest extends PullRequest {
+interface PushRequest extends Required<PullRequest> {
   records: EncryptedRecord[];
 }
 
@@ -21,8 +21,10 @@ interface RecordPage {
   hasMore: boolean;
 }
 
-export async function pullRecords(database: Database, { tokenHash, since }: PullRequest): Promise<RecordPage> {
-  const [namespace] = await selectNamespace(database, tokenHash);
+export async function pullRecords(database: Database, request: PullRequest): Promise<RecordPage> {
+  const [namespace] = await selectNamespace(database, request.tokenHash);
+  assertNamespaceIsOpen(namespace);
+  const since = request.since ?? { generationId: namespace.generationId, sequence: 0 };
   assertCursorIsValid(namespace, since);
   if (since.sequence === namespace.lastSequence) return { records: [], cursor: since, hasMore: false };
 
@@ -45,6 +47,7 @@ export async function pullRecords(database: Database, { tokenHash, since }: Pull
 export function pushRecords(database: Database, { tokenHash, since, records }: PushRequest): Promise<SyncCursor> {
   return runInTransaction(database, async (transaction) => {
     const [namespace] = await selectNamespace(transaction, tokenHash).for('update');
+    assertNamespaceIsOpen(namespace);
     assertCursorIsValid(namespace, since);
     if (since.sequence < namespace.lastSequence) {
       throw new ApiError(409, 'pull-required', 'Records were written after the cursor in "since"');
@@ -69,9 +72,13 @@ function selectNamespace(executor: QueryExecutor, tokenHash: string) {
   return executor.select().from(syncNamespaces).where(eq(syncNamespaces.tokenHash, tokenHash));
 }
 
-function assertCursorIsValid(namespace: SyncNamespace | undefined, cursor: SyncCursor): asserts namespace {
-  if (namespace?.isErased) throw new ApiError(410, 'namespace-erased', 'The namespace was erased');
-  if (namespace?.generationId !== cursor.generationId || cursor.sequence > namespace.lastSequence) {
+function assertNamespaceIsOpen(namespace: SyncNamespace | undefined): asserts namespace {
+  if (!namespace) throw new ApiError(412, 'cursor-expired', 'The token has no namespace');
+  if (namespace.isErased) throw new ApiError(410, 'namespace-erased', 'The namespace was erased');
+}
+
+function assertCursorIsValid(namespace: SyncNamespace, cursor: SyncCursor): void {
+  if (namespace.generationId !== cursor.generationId || cursor.sequence > namespace.lastSequence) {
     throw new ApiError(412, 'cursor-expired', 'The cursor in "since" is not of this namespace and generation');
   }
 }

@@ -73,9 +73,9 @@ export const pullRecordsRoute = createRoute({
   operationId: 'pullSyncRecords',
   method: 'get',
   path: '/v1/sync/records',
-  summary: 'List the records written after a cursor',
+  summary: 'List the records written after a cursor, or from the first',
   security,
-  request: { query: z.object({ since: cursorSchema }) },
+  request: { query: z.object({ since: cursorSchema.optional() }) },
   responses: {
     200: { description: 'One page, in write order', content: { 'application/json': { schema: syncPageSchema } } },
     ...RECORD_RESPONSES,

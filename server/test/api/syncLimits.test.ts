@@ -67,6 +67,17 @@ describe('sync limits', () => {
     expect((await createSyncClient(server, { address: '198.51.100.1' }).open()).status).toBe(200);
   });
 
+  it('neither logs nor stores the address that it limits', async () => {
+    const { database, server } = await startSyncServer({ SYNC_REQUESTS_PER_MINUTE: '1' });
+    const client = createSyncClient(server, { address: '198.51.100.1' });
+
+    await client.open();
+    await client.open();
+
+    expect(server.logLines.join()).toContain('"status":429');
+    expect(JSON.stringify([server.logLines, await database.select().from(syncNamespaces)])).not.toContain('198.51');
+  });
+
   it.each(['open', 'erase'] as const)('limits the namespaces that one address creates with %s', async (operation) => {
     const { server, client, firstCursor } = await startSyncServer({ SYNC_NAMESPACES_PER_HOUR: '1' });
 
