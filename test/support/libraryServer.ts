@@ -24,10 +24,14 @@ interface LibraryServerOptions {
   corsOrigins?: string[];
   /** Further configuration variables for the server. */
   environment?: Record<string, string>;
+  /** Skips publishing the sample library. */
+  isEmpty?: boolean;
 }
 
 export interface LibraryServer {
   url: string;
+  databaseUrl: string;
+  logLines: string[];
   /** Resolves with the curator command's report, or rejects with it if a row fails. */
   publishSpreadsheet(spreadsheetPath: string): Promise<string>;
   unpublishBook(bookId: string): Promise<string>;
@@ -51,10 +55,12 @@ export async function startLibraryServer(options: LibraryServerOptions = {}): Pr
   }
 
   try {
-    await prepareSampleLibrary(environment);
-    const { url, stopProcess } = await startServerProcess(environment);
+    await (options.isEmpty ? prepareEmptyLibrary(environment) : prepareSampleLibrary(environment));
+    const { url, logLines, stopProcess } = await startServerProcess(environment);
     return {
       url,
+      databaseUrl: environment.DATABASE_URL,
+      logLines,
       publishSpreadsheet: (spreadsheetPath) => publishSpreadsheet(spreadsheetPath, environment),
       unpublishBook: (bookId) => runServerScript('curator', ['unpublish', bookId], environment),
       close: () => stopProcess().then(deleteLibrary),
@@ -65,6 +71,10 @@ export async function startLibraryServer(options: LibraryServerOptions = {}): Pr
   }
 }
 
+async function prepareEmptyLibrary(environment: Record<string, string>): Promise<void> {
+  for (const scriptName of ['db:create', 'db:migrate']) await runServerScript(scriptName, [], environment);
+}
+
 async function startServerProcess(environment: Record<string, string>) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
     cwd: SERVER_DIRECTORY,
@@ -72,13 +82,16 @@ async function startServerProcess(environment: Record<string, string>) {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exitEvent = once(child, 'exit');
+  const logLines: string[] = [];
+  const logReader = createInterface(child.stdout).on('line', (line) => logLines.push(line));
 
   // The first log line is a JSON object with the port.
-  const [logLine] = await Promise.race([once(createInterface(child.stdout), 'line'), exitEvent]);
+  const [logLine] = await Promise.race([once(logReader, 'line'), exitEvent]);
   if (typeof logLine !== 'string') throw new Error(`The server exited at start-up with code ${child.exitCode}`);
 
   return {
     url: `http://${HOST}:${JSON.parse(logLine).port}`,
+    logLines,
     async stopProcess() {
       child.kill();
       await exitEvent;
