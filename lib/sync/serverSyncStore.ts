@@ -46,7 +46,8 @@ export function createServerSyncStore(
       try {
         return cipher.decryptRecord(record);
       } catch (error) {
-        logger.warn(`Skipped sync record ${record.id}, which failed decryption or validation`, error);
+        // A validation error's properties hold the decrypted record, so only its message is logged.
+        logger.warn(`Skipped sync record ${record.id}, which failed decryption or validation`, String(error));
         return [];
       }
     });
