@@ -13,7 +13,7 @@ function createView(isInverted, ref) {
 
 function getEffects() {
   const { props, children } = screen.toJSON();
-  const [_content, overlay] = children;
+  const [, overlay] = children;
   return {
     filter: StyleSheet.flatten(props.style).filter,
     overlay: overlay && StyleSheet.flatten(overlay.props.style),

@@ -25,7 +25,7 @@ export function BrightnessSettings() {
   const updateSettings = useUpdateSettings();
 
   function changePercent(percent: number | null) {
-    if (percent !== null) updateSettings({ brightness: percent / 100 });
+    if (percent !== null && percent !== convertToPercent(level)) updateSettings({ brightness: percent / 100 });
   }
 
   return (

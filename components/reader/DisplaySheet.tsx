@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
-import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
+import { useSettingControl } from '@/hooks/useSettings';
 import { SCROLL_MODES } from '@/lib/settings/settings';
 
 import { BrightnessSettings } from './BrightnessSettings';
@@ -11,8 +11,7 @@ import { ThemePicker } from './ThemePicker';
 /** Leaves the page undimmed, so that each change can be judged on it. */
 export function DisplaySheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(['reader', 'common']);
-  const scrollMode = useSetting('scrollMode');
-  const updateSettings = useUpdateSettings();
+  const scrollModeControl = useSettingControl('scrollMode');
 
   return (
     <Sheet title={t('display')} backdropOpacity={0} onClose={onClose}>
@@ -20,8 +19,7 @@ export function DisplaySheet({ onClose }: { onClose: () => void }) {
       <BrightnessSettings />
       <SegmentedControl
         options={SCROLL_MODES.map((mode) => ({ value: mode, label: t(`common:scrollModes.${mode}`) }))}
-        value={scrollMode}
-        onChange={(mode) => updateSettings({ scrollMode: mode })}
+        {...scrollModeControl}
       />
     </Sheet>
   );

@@ -7,7 +7,7 @@ import { THEME_COLORS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { ThemeContext } from '@/context/ThemeContext';
-import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
+import { useSettingControl } from '@/hooks/useSettings';
 import { useTheme } from '@/hooks/useTheme';
 import { THEME_NAMES, type ThemeName } from '@/lib/settings/settings';
 
@@ -21,8 +21,7 @@ const PAPER_COLORS: Record<ThemeName, string> = {
 export function ThemePicker() {
   const { t } = useTranslation(['reader', 'common']);
   const { colors } = useTheme();
-  const selectedTheme = useSetting('theme');
-  const updateSettings = useUpdateSettings();
+  const { value: selectedTheme, onChange: selectTheme } = useSettingControl('theme');
 
   return (
     <View role="radiogroup" aria-label={t('theme')} style={styles.row}>
@@ -32,7 +31,7 @@ export function ThemePicker() {
           role="radio"
           aria-label={t(`common:themes.${theme}`)}
           aria-checked={theme === selectedTheme}
-          onPress={() => updateSettings({ theme })}
+          onPress={() => selectTheme(theme)}
           style={[
             styles.swatch,
             { backgroundColor: PAPER_COLORS[theme] },

@@ -30,15 +30,18 @@ export function useBrightnessOverride(): void {
 
 /** Returns the brightness setting or, without one, the system's level within the setting's range. */
 export function useBrightnessLevel(): number {
-  const { brightness } = useServices();
+  const { brightness, logger } = useServices();
   const level = useSetting('brightness');
   const { data: systemLevel = MAX_BRIGHTNESS } = useQuery({
     queryKey: ['systemBrightness'],
-    queryFn: () => brightness.getLevel(),
+    // The level only positions the slider, so a device that cannot report it keeps a working Reader.
+    queryFn: () =>
+      brightness.getLevel().catch((error) => {
+        logger.warn('getLevel() failed', error);
+        return MAX_BRIGHTNESS;
+      }),
     enabled: level === null,
     staleTime: 0,
-    // The level only positions the slider, so a device that cannot report it keeps a working Reader.
-    throwOnError: false,
   });
   return level ?? clampNumber(systemLevel, MIN_BRIGHTNESS, MAX_BRIGHTNESS);
 }

@@ -1,6 +1,6 @@
-import { createRef, useImperativeHandle, useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import Pdf, { type PdfRef } from 'react-native-pdf';
+import Pdf from 'react-native-pdf';
 
 import { MAX_ZOOM, PAGE_SPACING, VIEWER_BACKGROUND_COLOR } from '@/constants/reader';
 import type { PdfViewerProps } from '@/lib/reading/readerPlatform';
@@ -18,16 +18,13 @@ export function PdfDocument({ ref, uri, initialPage, scrollMode, pageDirection, 
   const isRightToLeft = isPaged && pageDirection === 'rtl';
   const isMirrored = isRightToLeft && Platform.OS === 'android';
 
-  const [pdfRef] = useState(createRef<PdfRef>);
   const [nativeInitialPage] = useState(isMirrored ? 1 : initialPage);
-  const [tracker] = useState(() =>
-    createPageTracker({ initialPage, isMirrored, setNativePage: (page) => pdfRef.current?.setPage(page) }),
-  );
+  const [tracker] = useState(() => createPageTracker({ initialPage, isMirrored }));
   useImperativeHandle(ref, () => tracker, [tracker]);
 
   return (
     <Pdf
-      ref={pdfRef}
+      ref={(view) => tracker.attachView(view)}
       source={{ uri }}
       page={nativeInitialPage}
       horizontal={isPaged}

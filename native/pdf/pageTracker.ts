@@ -1,3 +1,5 @@
+import type { PdfRef } from 'react-native-pdf';
+
 import { clampNumber } from '@/lib/clampNumber';
 
 /** The library sends no event for a jump to the page on screen, so the wait for one has to end. */
@@ -7,10 +9,10 @@ interface PageTrackerOptions {
   initialPage: number;
   /** True if the native view numbers the pages from the end of the file. */
   isMirrored: boolean;
-  setNativePage: (nativePage: number) => void;
 }
 
-export interface PageTracker {
+interface PageTracker {
+  attachView(view: PdfRef | null): void;
   goToPage(page: number): void;
   handleLoad(pageCount: number): void;
   handleTap(): void;
@@ -19,7 +21,8 @@ export interface PageTracker {
 }
 
 /** Converts between react-native-pdf's page numbers and the file's, and drops its false page events. */
-export function createPageTracker({ initialPage, isMirrored, setNativePage }: PageTrackerOptions): PageTracker {
+export function createPageTracker({ initialPage, isMirrored }: PageTrackerOptions): PageTracker {
+  let nativeView: PdfRef | null = null;
   let currentPage = initialPage;
   /** 0 until the file has loaded. */
   let pageCount = 0;
@@ -32,10 +35,13 @@ export function createPageTracker({ initialPage, isMirrored, setNativePage }: Pa
     currentPage = page;
     if (pageCount === 0) return;
     jumpDeadline = performance.now() + JUMP_TIMEOUT_MS;
-    setNativePage(convertPage(clampNumber(page, 1, pageCount)));
+    nativeView?.setPage(convertPage(clampNumber(page, 1, pageCount)));
   }
 
   return {
+    attachView(view) {
+      nativeView = view;
+    },
     goToPage,
     handleLoad(loadedPageCount) {
       pageCount = loadedPageCount;

@@ -1,14 +1,16 @@
 import sharp from 'sharp';
 
 import { createPdf } from '@/dev/fault-server';
+import { THUMBNAIL_SHEET } from '@/lib/reading/thumbnails';
 
+import { downloadCurrentBook } from './steps/downloads';
 import { dragAcross, expectCurrentPage, getRenderedPage, getScrubber, goToPage, tapPage } from './steps/reader';
 import { expect, test } from './support/fixtures';
 
 /** Returns the mean of each color channel, from 0 to 255, over a screenshot of one page. */
 async function measurePageColor(page, pageNumber) {
   const { channels } = await sharp(await getRenderedPage(page, pageNumber).screenshot()).stats();
-  const [red, _green, blue] = channels;
+  const [red, , blue] = channels;
   return { red: red.mean, blue: blue.mean, contrast: red.max - red.min };
 }
 
@@ -126,6 +128,18 @@ test('the brightness slider stops at 20%', async ({ device, page }) => {
   await dragAcross(slider, 0.9, 0.01);
 
   await expect(slider).toHaveAttribute('aria-valuetext', '20%');
+});
+
+test('a downloaded book shows its thumbnails offline', async ({ device, page }) => {
+  await device.launchApp({ path: '/book/coptic-calendar' });
+  await downloadCurrentBook(page);
+  await device.updateDevice({ connection: 'offline' });
+  await device.relaunchApp('/reader/coptic-calendar?page=110');
+
+  await page.getByRole('button', { name: 'Pages' }).click();
+
+  const sheetImage = page.getByRole('button', { name: 'Page 110' }).locator('img');
+  await expect(sheetImage).toHaveJSProperty('naturalWidth', THUMBNAIL_SHEET.columnCount * THUMBNAIL_SHEET.tileWidth);
 });
 
 test('a book of 2,000 pages mounts only nearby pages and thumbnails', async ({ device, page, faultServer }) => {
