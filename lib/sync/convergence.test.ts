@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { toggleBookmark } from '@/lib/annotations/bookmarkRepository';
 import { setFavorite } from '@/lib/annotations/favoriteRepository';

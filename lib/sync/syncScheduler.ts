@@ -46,8 +46,9 @@ export function startSyncScheduler(services: SchedulerServices, requestSync: () 
   function handleChange() {
     if (!settings.getState().syncEnabled) return;
     clearTimeout(changeTimer);
+    const { isForeground } = lifecycle.getState();
     // Timers stop in the background, so a change made while leaving the app is pushed at once.
-    if (lifecycle.getState().isForeground) changeTimer = setTimeout(requestSyncIfPending, CHANGE_DELAY_MS);
+    if (isForeground) changeTimer = setTimeout(() => void requestSyncIfPending(), CHANGE_DELAY_MS);
     else void requestSyncIfPending();
   }
 

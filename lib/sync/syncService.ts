@@ -42,7 +42,7 @@ export function startSyncService(services: CoreServices): SyncService {
   const { logger, settings, userDatabase } = services;
   const initialStatus = settings.getState().syncEnabled ? 'syncing' : 'off';
   const state = createStore<SyncState>(() => ({ status: initialStatus, lastSyncedAt: null }));
-  const scheduler = startSyncScheduler(services, syncNow);
+  const scheduler = startSyncScheduler(services, () => void syncNow());
   const mutex = new Mutex();
   let requestController = new AbortController();
   let queuedSync: Promise<SyncStatus> | null = null;
@@ -51,7 +51,7 @@ export function startSyncService(services: CoreServices): SyncService {
   /** Runs `operation` after those before it, with a controller that aborts its requests. */
   function runExclusively<Result>(operation: () => Promise<Result>, priority?: number): Promise<Result> {
     return mutex.runExclusive(() => {
-      if (!isStopped) requestController = new AbortController();
+      requestController = new AbortController();
       return operation();
     }, priority);
   }
