@@ -55,7 +55,7 @@ describe('with a downloaded book and a cached one', () => {
     await pressButton(/Storage used/);
 
     expect(await screen.findByText('200 KB')).toBeVisible();
-    expect(screen.getByText('70 KB')).toBeVisible();
+    expect(screen.getByRole('button', { name: /Remove books read online/ })).toHaveTextContent(/70 KB/);
   });
 
   it('clears only the cached book', async () => {
