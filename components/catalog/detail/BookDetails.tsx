@@ -21,12 +21,18 @@ import { BookHeading } from './BookHeading';
 
 const MIN_COVER_WIDTH = 104;
 const MAX_COVER_WIDTH = 300;
+/** Left out of the height that sizes the cover, so that Read stays on a short phone's first screen. */
+const RESERVED_HEIGHT = 180;
 
 /** The cover above the details on a phone, and beside them on a tablet. At large text, Read precedes the facts. */
 export function BookDetails({ book, isUnpublished }: { book: Book; isUnpublished: boolean }) {
   const { t } = useTranslation(['catalog', 'common']);
   const { width, height, isWide, isStacked } = useWindowLayout();
-  const coverWidth = clampNumber(Math.round(isWide ? width / 4 : height / 5), MIN_COVER_WIDTH, MAX_COVER_WIDTH);
+  const coverWidth = clampNumber(
+    Math.round((isWide ? width : height - RESERVED_HEIGHT) / 4),
+    MIN_COVER_WIDTH,
+    MAX_COVER_WIDTH,
+  );
   const readingState = useReadingStates().data?.find(({ bookId }) => bookId === book.id);
 
   return (

@@ -34,10 +34,10 @@ export function ContinueReadingCard({ book, state, isOnlyCard }: BookInProgress 
         {!isStacked && <BookCover book={book} width={COVER_WIDTH} />}
         <View style={styles.details}>
           <View style={styles.names}>
-            <AppText variant="bookTitle" numberOfLines={2}>
+            <AppText variant="bookTitle" numberOfLines={isStacked ? 3 : 2}>
               {book.title}
             </AppText>
-            <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+            <AppText variant="secondary" color="textSecondary" numberOfLines={isStacked ? 2 : 1}>
               {book.author}
             </AppText>
           </View>

@@ -30,6 +30,8 @@ export function HomeShelves() {
 
   return (
     <ScrollView
+      // Returns to the top when the first book is opened, since the shelves then replace a much taller grid.
+      key={hasHistory ? 'shelves' : 'grid'}
       ref={scrollViewRef}
       refreshControl={<CatalogRefreshControl />}
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
