@@ -11,7 +11,7 @@ import { useQueueSelector } from './useQueue';
 const FREE_SPACE_POLL_INTERVAL_MS = 5000;
 
 /** Bytes on this device, by kind. */
-export interface StorageUsage {
+interface StorageUsage {
   books: number;
   cache: number;
   searchIndex: number;
