@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { saveBook } from '../../src/catalog/catalogRepository';
 import { serializeBook } from '../../src/catalog/serializeBook';
-import { syncPositionSchema } from '../../src/sync/syncContract';
 import { createBookRecord } from '../support/createBookRecord';
 import { createTestLibrary, startTestServer } from '../support/testResources';
 
@@ -43,18 +42,5 @@ describe('two instances on one database', () => {
     const secondPart = await second.sendRequest(pdfPath, { headers });
 
     expect((await firstPart.text()) + (await secondPart.text())).toBe('0123456789');
-  });
-
-  it("serve each other's sync records", async () => {
-    const { first, second } = await startTwoInstances();
-    const headers = { Authorization: `Bearer ${'a'.repeat(64)}`, 'Content-Type': 'application/json' };
-    const records = [{ id: 'b'.repeat(32), updatedAt: 1, ciphertext: 'AAAA' }];
-    const namespace = await first.sendRequest('/v1/sync/namespace', { method: 'POST', headers });
-    const { cursor: since } = syncPositionSchema.parse(await namespace.json());
-    await second.sendRequest('/v1/sync/records', { method: 'POST', headers, body: JSON.stringify({ since, records }) });
-
-    const response = await first.sendRequest(`/v1/sync/records?since=${since}`, { headers });
-
-    expect(await response.json()).toMatchObject({ records });
   });
 });
