@@ -1,9 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
 import type { Resource } from '@/lib/database/database';
 
 /** Queries read SQLite, so they need no network and stay fresh until a transaction changes their resource. */
@@ -22,11 +20,9 @@ async function refetchResource(queryClient: QueryClient, resource: Resource): Pr
   await queryClient.invalidateQueries({ queryKey: [resource] });
 }
 
-/** Refetches queries when their resource changes, and reports each failed mutation that has no `onError`. */
+/** Refetches queries when their resource changes. */
 export function QueryProvider({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
-  const { userDatabase, libraryDatabase, searchDatabase, logger } = useServices();
-  const showToast = useToast();
+  const { userDatabase, libraryDatabase, searchDatabase } = useServices();
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
@@ -35,14 +31,6 @@ export function QueryProvider({ children }: { children: ReactNode }) {
     );
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [queryClient, userDatabase, libraryDatabase, searchDatabase]);
-
-  useEffect(() => {
-    return queryClient.getMutationCache().subscribe((event) => {
-      if (event.type !== 'updated' || event.action.type !== 'error' || event.mutation.options.onError) return;
-      logger.warn('Mutation failed', event.action.error);
-      showToast({ message: t('errors.actionFailed') });
-    });
-  }, [queryClient, logger, showToast, t]);
 
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

@@ -1,8 +1,7 @@
 import { LocaleProvider, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 
-import { SheetHost } from '@/components/ui/SheetHost';
-import { ToastHost } from '@/components/ui/ToastHost';
+import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -16,14 +15,12 @@ export function RootNavigator() {
   return (
     <LocaleProvider direction={direction}>
       <StatusBar style="auto" />
-      <ToastHost>
-        <QueryProvider>
+      <QueryProvider>
+        <OverlayHost>
           <AppEffects />
-          <SheetHost>
-            <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
-          </SheetHost>
-        </QueryProvider>
-      </ToastHost>
+          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+        </OverlayHost>
+      </QueryProvider>
     </LocaleProvider>
   );
 }

@@ -5,17 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Mark } from '@/components/ui/Mark';
 import { SPACING } from '@/constants/layout';
+import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 
 export function AppVersion() {
   const { t } = useTranslation('settings');
+  const { formatter } = useLocale();
   const { colors } = useTheme();
 
   return (
     <View style={styles.container}>
       <Mark size={28} color={colors.accent} />
       <AppText variant="secondary" color="textSecondary" align="center">
-        {t('appVersion', { version: Constants.expoConfig?.version })}
+        {t('appVersion', { version: formatter.formatDigits(Constants.expoConfig?.version ?? '') })}
       </AppText>
     </View>
   );

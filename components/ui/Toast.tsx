@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS, RADIUS, SHADOW, SPACING } from '@/constants/layout';
@@ -14,10 +15,29 @@ import { Button } from './Button';
 const DEFAULT_BOTTOM_OFFSET = 76;
 const READER_BOTTOM_OFFSET = 124;
 
-export function Toast({ message, action, onDismiss }: ToastContent & { onDismiss: () => void }) {
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+
+interface ToastProps {
+  content: ToastContent;
+  /** Keeps the toast clear of a sheet and its keyboard. */
+  isAtTop: boolean;
+  onDismiss: () => void;
+}
+
+export function Toast({ content, isAtTop, onDismiss }: ToastProps) {
+  const { message, action } = content;
   const { colors } = useTheme();
   const { insets } = useWindowLayout();
   const bottomOffset = usePathname().startsWith('/reader/') ? READER_BOTTOM_OFFSET : DEFAULT_BOTTOM_OFFSET;
+  const positionStyle = isAtTop ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + bottomOffset };
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(content.message);
+    if (content.isPersistent) return;
+    const timer = setTimeout(onDismiss, content.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [content, onDismiss]);
 
   function runAction() {
     onDismiss();
@@ -25,9 +45,7 @@ export function Toast({ message, action, onDismiss }: ToastContent & { onDismiss
   }
 
   return (
-    <View
-      style={[styles.overlay, action ? styles.interactive : styles.inert, { bottom: insets.bottom + bottomOffset }]}
-    >
+    <View style={[styles.overlay, action ? styles.interactive : styles.inert, positionStyle]}>
       <Animated.View
         entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
         style={[styles.toast, { backgroundColor: colors.surfaceVariant }]}
