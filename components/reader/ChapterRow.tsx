@@ -47,5 +47,5 @@ export function ChapterRow({ chapter: { title, page, depth }, height, isCurrent,
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingEnd: SPACING.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -33,7 +33,11 @@ export function ToolbarOverlay({ isVisible, page, pageCount, onShow, children }:
         {isVisible ? (
           children
         ) : (
-          <Touchable aria-label={t('showToolbars')} onPress={onShow} style={[styles.button, { bottom: insets.bottom }]}>
+          <Touchable
+            aria-label={t('showToolbars')}
+            onPress={onShow}
+            style={[styles.button, { bottom: insets.bottom, end: insets.end + SPACING.lg }]}
+          >
             <AppText
               variant="label"
               color="textSecondary"
@@ -51,7 +55,7 @@ export function ToolbarOverlay({ isVisible, page, pageCount, onShow, children }:
 
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'space-between', pointerEvents: 'box-none' },
-  button: { position: 'absolute', alignSelf: 'center', justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  button: { position: 'absolute', justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   indicator: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
