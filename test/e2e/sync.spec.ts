@@ -6,7 +6,7 @@ import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 
 const NOTE_TEXT = 'Read this before the feast of Nayrouz';
-const CODE_GROUP_PATTERN = /^[0-9A-Z]{4}$/;
+const CODE_GROUP_LABEL_PATTERN = /^[0-9A-Z]( [0-9A-Z]){3}$/;
 
 /** Waits for the push that the app sends by itself after `makeChange`. */
 async function waitForPush({ page }: Device, makeChange: () => Promise<void>) {
@@ -60,7 +60,7 @@ test('acceptance 11: a note and its deletion sync between two devices linked by 
   await enableSync(device.page);
   await device.page.getByRole('button', { name: 'Link another device' }).click();
   await device.page.getByRole('button', { name: 'Show code' }).click();
-  const codeGroups = device.page.getByText(CODE_GROUP_PATTERN);
+  const codeGroups = device.page.getByLabel(CODE_GROUP_LABEL_PATTERN);
   await expect(codeGroups).toHaveCount(14);
 
   await secondDevice.launchApp({ path: '/settings', cloudAccount: 'new-android' });
@@ -101,7 +101,7 @@ test('the link code runs from left to right in Arabic', async ({ device, page })
 
   await page.getByRole('button', { name: 'إظهار الرمز' }).click();
 
-  const firstGroupBox = await page.getByText(CODE_GROUP_PATTERN).nth(0).boundingBox();
-  const secondGroupBox = await page.getByText(CODE_GROUP_PATTERN).nth(1).boundingBox();
+  const firstGroupBox = await page.getByLabel(CODE_GROUP_LABEL_PATTERN).nth(0).boundingBox();
+  const secondGroupBox = await page.getByLabel(CODE_GROUP_LABEL_PATTERN).nth(1).boundingBox();
   expect(firstGroupBox.x).toBeLessThan(secondGroupBox.x);
 });
