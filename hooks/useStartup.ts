@@ -7,6 +7,9 @@ import type { PlatformServices } from '@/lib/platform/platformServices';
 
 type StartupState = { status: 'loading' } | { status: 'failed' } | { status: 'ready'; services: AppServices };
 
+/** When Android recreates the app's root, the new services wait for the old ones, which use the same storage. */
+let previousShutdown: Promise<unknown> = Promise.resolve();
+
 /** Opens the databases, starts the services and loads the fonts. The services stop on unmount. */
 export function useStartup(platform: PlatformServices): StartupState & { retryStartup: () => void } {
   const [state, setState] = useState<StartupState>({ status: 'loading' });
@@ -15,7 +18,8 @@ export function useStartup(platform: PlatformServices): StartupState & { retrySt
   useEffect(() => {
     // Text falls back to the system font, so a font failure does not stop the app.
     const fontsLoaded = loadAsync(FONT_ASSETS).catch((error) => platform.logger.warn('Loading fonts failed', error));
-    const startup = Promise.all([startAppServices(platform), fontsLoaded]).then(
+    const servicesStarted = previousShutdown.then(() => startAppServices(platform));
+    const startup = Promise.all([servicesStarted, fontsLoaded]).then(
       ([services]): StartupState => ({ status: 'ready', services }),
       (error): StartupState => {
         platform.logger.warn(`Startup attempt ${attemptCount} failed`, error);
@@ -24,7 +28,9 @@ export function useStartup(platform: PlatformServices): StartupState & { retrySt
     );
 
     void startup.then(setState);
-    return () => void startup.then((result) => (result.status === 'ready' ? result.services.stopServices() : null));
+    return () => {
+      previousShutdown = startup.then((result) => (result.status === 'ready' ? result.services.stopServices() : null));
+    };
   }, [platform, attemptCount]);
 
   return { ...state, retryStartup: () => setAttemptCount(attemptCount + 1) };

@@ -2,7 +2,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 
-import { openDatabase } from './database';
+import { createDatabaseOpener } from './database';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
@@ -11,7 +11,12 @@ jest.mock('expo-file-system', () => ({
   Directory: jest.fn((parentUri, name) => ({ uri: `${parentUri}/${name}/`, create: jest.fn() })),
 }));
 
-beforeEach(() => jest.clearAllMocks());
+let openDatabase;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  openDatabase = createDatabaseOpener();
+});
 
 it.each([
   ['user', undefined],
@@ -33,4 +38,12 @@ it('sets the backup exclusion on iOS only', async () => {
   expect(ReactNativeBlobUtil.ios.excludeFromBackupKey.mock.calls).toEqual(
     Platform.select({ ios: [['/documents/library/']], android: [] }),
   );
+});
+
+it('reuses the handle of a database that is opened again', async () => {
+  await openDatabase('user');
+
+  await openDatabase('user');
+
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
 });

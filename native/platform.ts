@@ -7,7 +7,7 @@ import type { PlatformServices } from '@/lib/platform/platformServices';
 import { createBackgroundTask } from './backgroundTask';
 import { clipboard } from './clipboard';
 import { createCloudAccount } from './cloudAccount';
-import { openDatabase } from './database';
+import { createDatabaseOpener } from './database';
 import { DirectionView } from './DirectionView';
 import { createFileStore } from './fileStore';
 import { playHapticFeedback } from './haptics';
@@ -23,7 +23,7 @@ export function createNativePlatform(): PlatformServices {
     serverUrl: getServerUrl(),
     fetch,
     logger: console,
-    openDatabase,
+    openDatabase: createDatabaseOpener(),
     keyValueStore: AsyncStorage,
     network: createNetworkStore(),
     lifecycle: createLifecycleStore(),

@@ -1,6 +1,5 @@
 import { ExpoRoot } from 'expo-router';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 
 import { ServicesContext } from '@/context/ServicesContext';
 import { useStartup } from '@/hooks/useStartup';
@@ -17,10 +16,6 @@ interface AppRootProps {
 
 export function AppRoot({ platform, routes, initialPath }: AppRootProps) {
   const startup = useStartup(platform);
-
-  useEffect(() => {
-    if (startup.status !== 'loading') hideSplashScreen();
-  }, [startup.status]);
 
   if (startup.status === 'loading') return null;
   if (startup.status === 'failed') return <StartupErrorScreen onRetry={startup.retryStartup} />;

@@ -1,4 +1,6 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -7,6 +9,7 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 
 export function ErrorScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
+  useEffect(() => hideSplashScreen(), []);
 
   return (
     <Screen>

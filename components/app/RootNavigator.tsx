@@ -1,4 +1,4 @@
-import { LocaleProvider, Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 
 import { OverlayHost } from '@/components/ui/OverlayHost';
@@ -10,7 +10,8 @@ import { QueryProvider } from './QueryProvider';
 
 export function RootNavigator() {
   const { direction } = useLocale();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const navigationTheme = isDark ? DarkTheme : DefaultTheme;
 
   return (
     <LocaleProvider direction={direction}>
@@ -18,7 +19,11 @@ export function RootNavigator() {
       <QueryProvider>
         <OverlayHost>
           <AppEffects />
-          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+          <ThemeProvider
+            value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background: colors.background } }}
+          >
+            <Stack screenOptions={{ headerShown: false }} />
+          </ThemeProvider>
         </OverlayHost>
       </QueryProvider>
     </LocaleProvider>

@@ -57,9 +57,9 @@ export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose
         onAccessibilityEscape={closeSheet}
         style={StyleSheet.absoluteFill}
       >
-        <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
-          <Pressable tabIndex={-1} onPress={closeSheet} style={styles.fill} />
-        </Animated.View>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
+        {/* A sibling of the backdrop, because a fully transparent view takes no touches on iOS. */}
+        <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={StyleSheet.absoluteFill} />
         <ThemeContext value={themeName}>
           <SheetContext value={{ title, subtitle, onClose: closeSheet }}>
             <View style={styles.column}>
