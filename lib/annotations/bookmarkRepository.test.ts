@@ -53,11 +53,11 @@ describe('a labelled bookmark', () => {
     expect(await listBookmarks(services.userDatabase)).toMatchObject([{ label: 'The Fall' }]);
   });
 
-  it('has the default label when it is toggled off and on', async () => {
+  it('keeps its label when it is toggled off and on', async () => {
     await toggleBookmark(services, book, 5);
     await toggleBookmark(services, book, 5);
 
-    expect(await listBookmarks(services.userDatabase)).toMatchObject([{ label: null }]);
+    expect(await listBookmarks(services.userDatabase)).toMatchObject([{ label: 'The Fall' }]);
   });
 
   it('returns to the default label when given a blank one', async () => {

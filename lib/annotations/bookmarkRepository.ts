@@ -24,7 +24,7 @@ async function updateDeleted(transaction: SqlConnection, { bookId, page }: Bookm
   );
 }
 
-/** Deletes the page's bookmark, or adds one with the default label. */
+/** Deletes the page's bookmark, or adds one. A page that had a label gets it back, so a double tap loses nothing. */
 export function toggleBookmark(
   { userDatabase, createUuid }: Pick<CoreServices, 'userDatabase' | 'createUuid'>,
   book: BookSummary,
@@ -43,7 +43,7 @@ export function toggleBookmark(
     await transaction.runQuery(
       `INSERT INTO bookmarks (id, bookId, page, createdAt, updatedAt) VALUES (?, ?, ?, ?, ?)
        ON CONFLICT (bookId, page) DO UPDATE
-       SET deleted = 0, label = NULL, createdAt = excluded.createdAt, updatedAt = MAX(excluded.updatedAt, updatedAt + 1)`,
+       SET deleted = 0, createdAt = excluded.createdAt, updatedAt = MAX(excluded.updatedAt, updatedAt + 1)`,
       [createUuid(), book.id, page, now, now],
     );
     await saveAnnotatedBook(transaction, book);

@@ -9,13 +9,14 @@ export async function listFavoriteBookIds(database: SqlReader): Promise<string[]
   return rows.map((row) => row.bookId);
 }
 
+/** A favorite that is removed and added again keeps its `addedAt`, so Undo restores its position. */
 export async function setFavorite(database: Database, bookId: string, isFavorite: boolean): Promise<void> {
   const now = Date.now();
   await database.runTransaction(['favorites'], (transaction) =>
     transaction.runQuery(
       `INSERT INTO favorites (bookId, addedAt, updatedAt, deleted) VALUES (?, ?, ?, ?)
        ON CONFLICT (bookId) DO UPDATE
-       SET deleted = excluded.deleted, addedAt = excluded.addedAt, updatedAt = MAX(excluded.updatedAt, updatedAt + 1)`,
+       SET deleted = excluded.deleted, updatedAt = MAX(excluded.updatedAt, updatedAt + 1)`,
       [bookId, now, now, Number(!isFavorite)],
     ),
   );
