@@ -35,17 +35,17 @@ function TransferState({ file }: { file: BookFile }) {
 function OpenFileGate({ book, children }: { book: Book; children: RenderFile }) {
   const { fileStore } = useServices();
   const file = useOpenFile(book);
-  const [unreadableFileId, setUnreadableFileId] = useState<string | null>(null);
+  const [rejectedFileId, setRejectedFileId] = useState<string | null>(null);
 
   if (!file) return <GateScreen />;
-  const isUnreadable = file.id === unreadableFileId;
-  if (file.status === 'done' && !isUnreadable) {
-    return children({ ...getLocalBook(fileStore, file), reportUnreadable: () => setUnreadableFileId(file.id) });
+  const isRejected = file.id === rejectedFileId;
+  if (file.isReadable && !isRejected) {
+    return children({ ...getLocalBook(fileStore, file), reportUnreadable: () => setRejectedFileId(file.id) });
   }
   return (
     <GateScreen>
       <ScreenScrollView>
-        {isUnreadable ? <UnreadableState bookId={book.id} /> : <TransferState file={file} />}
+        {isRejected ? <UnreadableState bookId={book.id} /> : <TransferState file={file} />}
       </ScreenScrollView>
     </GateScreen>
   );
@@ -55,7 +55,7 @@ function OpenFileGate({ book, children }: { book: Book; children: RenderFile }) 
 export function BookFileGate({ bookId, children }: { bookId: string; children: RenderFile }) {
   const { data: publishedBook, isPending } = useBook(bookId);
   const storedBook = useQueueSelector(
-    ({ files }) => files.find((file) => file.book.id === bookId && file.status === 'done')?.book,
+    ({ files }) => files.find((file) => file.book.id === bookId && file.isReadable)?.book,
   );
   const book = publishedBook ?? storedBook;
 

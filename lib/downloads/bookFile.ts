@@ -23,7 +23,10 @@ export interface StoredBookFile {
 export interface BookFile extends StoredBookFile {
   /** Bytes of the PDF that are on disk. */
   storedBytes: number;
+  /** The PDF is verified. `status` becomes `done` only after the images have arrived too. */
+  isReadable: boolean;
   imageNames: string[];
+  imageBytes: number;
   /** Number of Reader screens that show the file or wait for it. */
   readerCount: number;
   /** Separate from `status`, because a paused download is transferred while a Reader waits for it. */
@@ -44,7 +47,9 @@ export function createBookFile(id: string, book: Book): BookFile {
     etag: null,
     sequenceNumber: 0,
     storedBytes: 0,
+    isReadable: false,
     imageNames: [],
+    imageBytes: 0,
     readerCount: 0,
     isTransferring: false,
     bytesPerSecond: null,
@@ -72,6 +77,10 @@ export function isOpen(file: BookFile): boolean {
 
 export function getRemainingBytes(file: BookFile): number {
   return file.book.fileSize - file.storedBytes;
+}
+
+export function getUsedBytes(file: BookFile): number {
+  return file.storedBytes + file.imageBytes;
 }
 
 export function sumBytes<Item>(items: Item[], getByteCount: (item: Item) => number): number {

@@ -12,6 +12,11 @@ export function getPdfName(file: StoredBookFile): string {
   return `${file.id}.pdf`;
 }
 
+/** The marker is written last. It shows that a transfer finished even if a kill prevented the commit of its row. */
+export function getCompletionMarkerName(file: StoredBookFile): string {
+  return `${file.id}.done`;
+}
+
 function getCoverAsset(file: BookFile): Asset {
   return { serverPath: file.book.coverPath, fileName: `${file.id}.cover.webp` };
 }

@@ -4,7 +4,7 @@ import type { BookFile } from './bookFile';
 import { getPdfName, getStoredCoverName, getStoredThumbnailNames } from './fileNames';
 import type { FileStore } from './fileStore';
 
-/** A complete book on this device, which can be shown with no request. */
+/** A readable book on this device, which can be shown with no request. */
 export interface LocalBook {
   /** The manifest entry of the stored version. */
   book: Book;

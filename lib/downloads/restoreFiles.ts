@@ -1,6 +1,7 @@
 import { createBookFile, type BookFile, type StoredBookFile } from './bookFile';
-import { getImageAssets, getPartialName, getPdfName } from './fileNames';
+import { getCompletionMarkerName, getPartialName, getPdfName } from './fileNames';
 import type { FileStore } from './fileStore';
+import { getStoredImages } from './storedImages';
 
 async function restoreFile(
   fileStore: FileStore,
@@ -13,11 +14,9 @@ async function restoreFile(
   if (fileNames.has(pdfName)) {
     const storedBytes = await fileStore.getFileSize(pdfName);
     if (storedBytes !== file.book.fileSize) return null;
-    const imageNames = getImageAssets(file)
-      .map((asset) => asset.fileName)
-      .filter((fileName) => fileNames.has(fileName));
-    // The row still says `queued` if the app was killed between the rename and the commit.
-    return { ...file, status: 'done', errorCode: null, storedBytes, imageNames };
+    const readableFile = { ...file, ...(await getStoredImages(fileStore, file)), storedBytes, isReadable: true };
+    const isComplete = fileNames.has(getCompletionMarkerName(file));
+    return isComplete ? { ...readableFile, status: 'done', errorCode: null } : readableFile;
   }
 
   if (file.status === 'done') return null;

@@ -1,7 +1,7 @@
 import type { Book } from '@/lib/catalog/book';
 import { BYTES_PER_MEGABYTE } from '@/lib/units';
 
-import { getRemainingBytes, hasSamePdf, isPendingDownload, sumBytes, type BookFile } from './bookFile';
+import { getRemainingBytes, getUsedBytes, hasSamePdf, isPendingDownload, sumBytes, type BookFile } from './bookFile';
 
 /** Free space that must remain for the databases and for other apps. */
 export const STORAGE_MARGIN_BYTES = 50 * BYTES_PER_MEGABYTE;
@@ -15,11 +15,11 @@ export interface StorageShortage {
 }
 
 export function getDownloadBytes(files: BookFile[]): number {
-  return sumBytes(files, (file) => (file.isDownload ? file.storedBytes : 0));
+  return sumBytes(files, (file) => (file.isDownload ? getUsedBytes(file) : 0));
 }
 
 export function getCacheBytes(files: BookFile[]): number {
-  return sumBytes(files, (file) => (file.isDownload ? 0 : file.storedBytes));
+  return sumBytes(files, (file) => (file.isDownload ? 0 : getUsedBytes(file)));
 }
 
 /** Returns the bytes that a request for `book` adds to what the queue has left to fetch. */

@@ -103,10 +103,10 @@ describe('with two downloaded books', () => {
     for (const book of books) await app.downloadBook(book);
   });
 
-  it('shows the space that they use', async () => {
+  it('shows the space that their PDFs and images use', async () => {
     await renderScreen(DOWNLOADS_PATH);
 
-    expect(await screen.findByText('624 KB')).toBeVisible();
+    expect(await screen.findByText('626 KB')).toBeVisible();
   });
 
   it('removes one from its menu after confirmation', async () => {

@@ -23,6 +23,24 @@ it('shows the size of a book that it fetches over mobile data', async () => {
   expect(await screen.findByText('Using mobile data for this 312 KB book')).toBeVisible();
 });
 
+it('opens a book before its thumbnails have arrived', async () => {
+  app.server.setFault({ type: 'stall' }, { pathPattern: 'thumbnails' });
+
+  await renderScreen('/reader/psalms');
+
+  expect(await findViewer()).toBeVisible();
+});
+
+it('opens a download offline when only its thumbnails are missing', async () => {
+  app.server.setFault({ type: 'unavailable' }, { pathPattern: 'thumbnails' });
+  await app.downloadBook(book);
+  app.platform.network.setState({ isConnected: false });
+
+  await renderScreen('/reader/psalms');
+
+  expect(await findViewer()).toBeVisible();
+});
+
 it('returns to Book Detail on Cancel', async () => {
   app.server.setFault({ type: 'stall' }, { pathPattern: book.pdfPath });
   await renderScreen('/book/psalms');

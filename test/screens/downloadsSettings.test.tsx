@@ -49,13 +49,13 @@ describe('with a downloaded book and a cached one', () => {
     await Promise.all([app.downloadBook(installedBook), app.waitUntilSettled(cachedBook)]);
   });
 
-  it('shows storage by kind', async () => {
+  it('shows storage by kind, images included', async () => {
     await renderScreen('/settings');
 
     await pressButton(/Storage used/);
 
-    expect(await screen.findByText('200 KB')).toBeVisible();
-    expect(screen.getByRole('button', { name: /Remove books read online/ })).toHaveTextContent(/70 KB/);
+    expect(await screen.findByText('201 KB')).toBeVisible();
+    expect(screen.getByRole('button', { name: /Remove books read online/ })).toHaveTextContent(/70\.9 KB/);
   });
 
   it('clears only the cached book', async () => {

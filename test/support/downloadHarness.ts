@@ -126,6 +126,13 @@ export class DownloadHarness {
     return result;
   }
 
+  /** Starts a download and holds it after its PDF, until `server.clearFaults()`. */
+  async stallAtThumbnails(book) {
+    this.server.setFault({ type: 'stall' }, { pathPattern: book.thumbnailPath });
+    await this.downloads.requestDownloads([book]);
+    await waitUntil(() => this.server.requests.some((request) => request.path.startsWith(book.thumbnailPath)));
+  }
+
   /** Holds the next call of a file store method until the returned function is called. */
   suspendFileOperation(methodName: string) {
     const runOperation = this.fileStore[methodName];

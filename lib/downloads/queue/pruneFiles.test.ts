@@ -8,6 +8,7 @@ function createCachedFile(id, megabytes, overrides = {}) {
   return createDownload(id, {
     isDownload: false,
     status: 'done',
+    isReadable: true,
     storedBytes: megabytes * BYTES_PER_MEGABYTE,
     ...overrides,
   });
@@ -28,6 +29,12 @@ it('evicts the least recently used files until the cache fits', () => {
   ];
 
   expect(getRemainingIds(files)).toEqual(['c', 'd']);
+});
+
+it('counts images toward the size of the cache', () => {
+  const files = [createCachedFile('a', 1, { imageBytes: 20 * BYTES_PER_MEGABYTE }), createCachedFile('b', 190)];
+
+  expect(getRemainingIds(files)).toEqual(['b']);
 });
 
 it('counts reading a book as a use', () => {

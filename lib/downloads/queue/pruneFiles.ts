@@ -1,4 +1,4 @@
-import { isInstalled, isOpen, type BookFile } from '../bookFile';
+import { getUsedBytes, isInstalled, isOpen, type BookFile } from '../bookFile';
 import { getCacheBytes, MAX_CACHE_BYTES } from '../storageRules';
 import { updateFiles } from './fileList';
 
@@ -23,7 +23,7 @@ function evictLeastRecentlyUsed(files: BookFile[]): BookFile[] {
   const remainingFiles: BookFile[] = [];
   let cacheBytes = getCacheBytes(files);
   for (const file of files) {
-    if (cacheBytes > MAX_CACHE_BYTES && isEvictable(file)) cacheBytes -= file.storedBytes;
+    if (cacheBytes > MAX_CACHE_BYTES && isEvictable(file)) cacheBytes -= getUsedBytes(file);
     else remainingFiles.push(file);
   }
   return remainingFiles;

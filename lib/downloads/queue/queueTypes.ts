@@ -1,6 +1,7 @@
 import type { Book } from '@/lib/catalog/book';
 
 import type { BookFile } from '../bookFile';
+import type { StoredImages } from '../storedImages';
 import type { TransferProgress } from '../transfer/downloadFile';
 import type { TransferErrorCode } from '../transfer/transferError';
 
@@ -24,7 +25,8 @@ export type QueueCommand =
 
 export type TransferEvent =
   | { type: 'transferProgressed'; fileId: string; progress: TransferProgress }
-  | { type: 'transferSucceeded'; fileId: string; imageNames: string[] }
+  | { type: 'pdfVerified'; fileId: string }
+  | { type: 'transferSucceeded'; fileId: string; images: StoredImages }
   | { type: 'transferFailed'; fileId: string; errorCode: TransferErrorCode };
 
 export type QueueEvent =

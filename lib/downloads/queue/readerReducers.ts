@@ -1,6 +1,6 @@
 import type { Book } from '@/lib/catalog/book';
 
-import { createBookFile, hasSamePdf, isInstalled, isOpen, type BookFile } from '../bookFile';
+import { createBookFile, hasSamePdf, isOpen, type BookFile } from '../bookFile';
 import { appendFile, REQUEUED, updateFile } from './fileList';
 import type { QueueState } from './queueTypes';
 
@@ -10,10 +10,10 @@ export function findOpenFile(files: BookFile[], bookId: string): BookFile | unde
 
 function findFileToRead({ files, connection }: QueueState, book: Book): BookFile | undefined {
   const versions = files.filter((file) => file.book.id === book.id);
+  const isReadableDownload = (file: BookFile) => file.isDownload && file.isReadable;
   // Offline, an outdated version in the cache is better than none.
-  const isUsable = (file: BookFile) =>
-    hasSamePdf(file.book, book) || (connection === 'offline' && file.status === 'done');
-  return versions.find(isOpen) ?? versions.find(isInstalled) ?? versions.find(isUsable);
+  const isUsable = (file: BookFile) => hasSamePdf(file.book, book) || (connection === 'offline' && file.isReadable);
+  return versions.find(isOpen) ?? versions.find(isReadableDownload) ?? versions.find(isUsable);
 }
 
 /** A download keeps its position in the queue. A cached file becomes the most recently used. */

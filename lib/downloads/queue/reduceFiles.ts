@@ -10,7 +10,7 @@ import {
 import { updateFile } from './fileList';
 import type { QueueEvent, QueueState } from './queueTypes';
 import { addReader, removeReader } from './readerReducers';
-import { recordFailure, recordProgress, recordSuccess, retryTransientFailures } from './transferReducers';
+import { recordFailure, recordProgress, recordVerification, retryTransientFailures } from './transferReducers';
 import { applyCatalog, replaceOpenFile } from './versionReducers';
 
 /** Returns the file list after `event`, before it is pruned and scheduled. */
@@ -42,8 +42,10 @@ export function reduceFiles(state: QueueState, event: QueueEvent, createId: () =
 
     case 'transferProgressed':
       return recordProgress(files, event.fileId, event.progress);
+    case 'pdfVerified':
+      return recordVerification(files, event.fileId);
     case 'transferSucceeded':
-      return recordSuccess(files, event.fileId, event.imageNames);
+      return updateFile(files, event.fileId, { ...event.images, status: 'done' });
     case 'transferFailed':
       return recordFailure(files, event.fileId, event.errorCode);
     case 'backoffElapsed':

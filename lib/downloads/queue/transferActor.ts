@@ -3,10 +3,10 @@ import { fromCallback, type EventObject } from 'xstate';
 import type { BookFile } from '../bookFile';
 import type { QueueStorage } from '../queueStorage';
 import { STORAGE_MARGIN_BYTES } from '../storageRules';
-import type { TransferEvent } from './queueTypes';
 import type { TransferProgress } from '../transfer/downloadFile';
 import { transferBook, type TransferServices } from '../transfer/transferBook';
 import { TransferError, type TransferErrorCode } from '../transfer/transferError';
+import type { TransferEvent } from './queueTypes';
 
 /** However fast ranges arrive, a row renders at most four times a second. */
 const PROGRESS_INTERVAL_MS = 250;
@@ -35,13 +35,18 @@ export function createTransferActor(services: TransferServices, storage: QueueSt
       unsentProgress = null;
     }
 
+    function onVerified() {
+      flushProgress();
+      sendEvent({ type: 'pdfVerified', fileId: file.id });
+    }
+
     async function runAttempt(): Promise<TransferEvent> {
       const onProgress = (progress: TransferProgress) => (unsentProgress = progress);
       try {
-        const imageNames = await storage.runTransfer(file.id, () =>
-          transferBook(services, { file, signal, onProgress }),
+        const images = await storage.runTransfer(file.id, () =>
+          transferBook(services, { file, signal, onProgress, onVerified }),
         );
-        return { type: 'transferSucceeded', fileId: file.id, imageNames };
+        return { type: 'transferSucceeded', fileId: file.id, images };
       } catch (error) {
         if (!signal.aborted) services.logger.warn(`Transfer of book ${file.book.id} failed`, error);
         return { type: 'transferFailed', fileId: file.id, errorCode: await getErrorCode(services, error) };

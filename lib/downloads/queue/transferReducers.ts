@@ -1,7 +1,7 @@
 import type { BookFile } from '../bookFile';
-import { REQUEUED, updateFile, updateFiles } from './fileList';
 import type { TransferProgress } from '../transfer/downloadFile';
 import { isTransient, type TransferErrorCode } from '../transfer/transferError';
+import { REQUEUED, updateFile, updateFiles } from './fileList';
 
 /** Any progress resets the count, so a connection that keeps dropping still finishes the book. */
 const MAX_ATTEMPT_COUNT = 3;
@@ -10,9 +10,9 @@ export function recordProgress(files: BookFile[], fileId: string, progress: Tran
   return updateFile(files, fileId, { ...progress, failedAttemptCount: 0 });
 }
 
-export function recordSuccess(files: BookFile[], fileId: string, imageNames: string[]): BookFile[] {
+export function recordVerification(files: BookFile[], fileId: string): BookFile[] {
   return files.map((file) =>
-    file.id === fileId ? { ...file, status: 'done', storedBytes: file.book.fileSize, imageNames } : file,
+    file.id === fileId ? { ...file, isReadable: true, storedBytes: file.book.fileSize } : file,
   );
 }
 

@@ -10,7 +10,7 @@ function restartFile(file: BookFile, book: Book, createId: () => string): BookFi
   return { ...createBookFile(createId(), book), isDownload, sequenceNumber, readerCount, status };
 }
 
-/** Takes over corrected metadata, and restarts each unfinished file whose PDF has been replaced. */
+/** Takes over corrected metadata, and restarts each unverified file whose PDF has been replaced. */
 export function applyCatalog(files: BookFile[], publishedBooks: Book[], createId: () => string): BookFile[] {
   const booksById = new Map(publishedBooks.map((book) => [book.id, book]));
 
@@ -18,7 +18,7 @@ export function applyCatalog(files: BookFile[], publishedBooks: Book[], createId
     const book = booksById.get(file.book.id);
     if (!book) return file;
     if (hasSamePdf(file.book, book)) return { ...file, book };
-    return file.status === 'done' ? file : restartFile(file, book, createId);
+    return file.isReadable ? file : restartFile(file, book, createId);
   });
 }
 

@@ -85,8 +85,8 @@ class Simulation extends DownloadHarness {
     files.filter(isInstalled).forEach((file) => this.expectedBookIds.add(file.book.id));
 
     this.assertInvariant(files.filter((file) => file.isTransferring).length <= 2, 'At most 2 transfers run');
-    for (const file of files.filter(({ status }) => status === 'done')) {
-      this.assertInvariant(this.hasPublishedHash(file), `The finished ${file.book.id} has the published hash`);
+    for (const file of files.filter(({ status, isReadable }) => status === 'done' || isReadable)) {
+      this.assertInvariant(this.hasPublishedHash(file), `The readable ${file.book.id} has the published hash`);
     }
     for (const { book } of files.filter(isPendingDownload)) {
       this.assertInvariant(hasOneFile(book.id, isPendingDownload), `${book.id} is in the queue once`);

@@ -2,6 +2,7 @@ import { setUpDownloadHarness } from '@/test/support/downloadHarness';
 import { getPdfRequests } from '@/test/support/downloadRequests';
 
 import { getPdfName } from '../fileNames';
+import { getLocalBook } from '../localBook';
 import { INITIAL_RANGE_BYTES } from '../transfer/rangeSizing';
 
 const app = setUpDownloadHarness();
@@ -53,7 +54,7 @@ it('restores the reason for a failure', async () => {
   expect(app.getFile(book)).toMatchObject({ status: 'failed', errorCode: 'notFound' });
 });
 
-it('installs a verified file whose row was not committed, even offline', async () => {
+it('installs a complete file whose row was not committed, even offline', async () => {
   const book = await app.publishBook();
   const file = await app.downloadBook(book);
   await app.services.libraryDatabase.runScript("UPDATE bookFiles SET status = 'queued'");
@@ -62,6 +63,18 @@ it('installs a verified file whose row was not committed, even offline', async (
   await app.relaunchApp();
 
   expect(app.getFile(book)).toEqual(file);
+});
+
+it('fetches the remaining thumbnails after a kill, and not the PDF', async () => {
+  const book = await app.publishBook({ pageCount: 120 });
+  await app.stallAtThumbnails(book);
+
+  await app.relaunchApp();
+  app.server.clearFaults();
+  const file = await app.waitUntilSettled(book);
+
+  expect(getLocalBook(app.fileStore, file).thumbnailSheetUris).toHaveLength(3);
+  expect(app.getRequestOffsets(book)).toEqual([0, INITIAL_RANGE_BYTES]);
 });
 
 it.each([

@@ -3,6 +3,7 @@ import { createBook } from '@/test/factories/book';
 import { setUpDownloadHarness } from '@/test/support/downloadHarness';
 
 import { listInstalledBooks } from '../installedBookRepository';
+import { getDownloadBytes } from '../storageRules';
 import { INITIAL_RANGE_BYTES } from '../transfer/rangeSizing';
 
 const MARGIN_BYTES = 50 * BYTES_PER_MEGABYTE;
@@ -48,6 +49,15 @@ it('keeps a cached book as a download without needing space', async () => {
   app.fileStore.setFreeByteCount(0);
 
   expect(await app.downloads.requestDownloads([book])).toBeNull();
+});
+
+it('counts the cover and thumbnails in the space that downloads use', async () => {
+  const book = await app.publishBook({ pageCount: 120 });
+
+  const { imageNames } = await app.downloadBook(book);
+
+  const images = imageNames.map((fileName) => app.fileStore.contentsByName.get(fileName));
+  expect(getDownloadBytes(app.getFiles())).toBe(book.fileSize + Buffer.concat(images).length);
 });
 
 it('checks again when the transfer starts', async () => {

@@ -38,7 +38,7 @@ describe('a newer version of a downloaded book', () => {
 
     const { rows, fileNames } = await app.getStoredState();
     expect(rows).toMatchObject([{ book: newBook, status: 'done' }]);
-    expect(fileNames).toEqual([...file.imageNames, `${file.id}.pdf`]);
+    expect(fileNames).toEqual([`${file.id}.pdf`, ...file.imageNames, `${file.id}.done`]);
   });
 
   it('opens the old version, with its own manifest entry, while it downloads', async () => {
@@ -86,7 +86,7 @@ describe('a newer version of a downloaded book', () => {
     expect(await app.getStoredPdfHashes()).toEqual([newBook.sha256]);
   });
 
-  it('takes the place of an unreadable old version, with the bytes that it has', async () => {
+  it('replaces an unreadable old version, with the bytes that it has', async () => {
     await app.stallMidTransfer(newBook);
     const { id } = app.getFile(newBook);
     app.downloads.openBook(newBook);
@@ -106,6 +106,16 @@ it('restarts with a version that is published mid-transfer', async () => {
 
   expect(app.getRequestOffsets(newBook)[0]).toBe(0);
   expect(await app.getStoredPdfHashes()).toEqual([newBook.sha256]);
+});
+
+it('keeps and opens a verified PDF when a version is published before its thumbnails arrive', async () => {
+  const oldBook = await app.publishBook();
+  await app.stallAtThumbnails(oldBook);
+
+  app.downloads.openBook(await app.publishUpdate(oldBook));
+  app.server.clearFaults();
+
+  expect(await app.waitUntilSettled(oldBook)).toMatchObject({ status: 'done', readerCount: 1 });
 });
 
 it('keeps a download paused when its book gets a new version', async () => {

@@ -1,8 +1,9 @@
 import type { CoreServices } from '@/lib/coreServices';
 
 import type { BookFile } from '../bookFile';
-import { getImageAssets, getPartialName, getPdfName, type Asset } from '../fileNames';
+import { getCompletionMarkerName, getImageAssets, getPartialName, getPdfName, type Asset } from '../fileNames';
 import { STORAGE_MARGIN_BYTES } from '../storageRules';
+import { getStoredImages, type StoredImages } from '../storedImages';
 import { downloadFile, type TransferProgress } from './downloadFile';
 import { INITIAL_RANGE_BYTES, MIN_RANGE_BYTES } from './rangeSizing';
 import { hasErrorCode, TransferError } from './transferError';
@@ -15,6 +16,8 @@ interface Transfer {
   signal: AbortSignal;
   /** Called after each range that is written. */
   onProgress(progress: TransferProgress): void;
+  /** Called when the PDF can be opened, which is before its images are fetched. */
+  onVerified(): void;
 }
 
 /** A retry starts small, in case the previous attempt timed out on a slow connection. */
@@ -62,41 +65,40 @@ async function downloadImage(services: TransferServices, transfer: Transfer, ass
   await services.fileStore.renameFile(partialName, asset.fileName);
 }
 
-/** Returns the names of the stored images. An image that the server cannot supply does not fail the book. */
-async function downloadImages(services: TransferServices, transfer: Transfer): Promise<string[]> {
-  const imageNames: string[] = [];
+/** An image that the server cannot supply does not fail the book. */
+async function downloadImages(services: TransferServices, transfer: Transfer): Promise<void> {
   for (const asset of getImageAssets(transfer.file)) {
     try {
       await downloadImage(services, transfer, asset);
-      imageNames.push(asset.fileName);
     } catch (error) {
       if (!hasErrorCode(error, 'notFound') && !hasErrorCode(error, 'corrupt')) throw error;
       services.logger.warn(`Skipped the image at ${asset.serverPath}`, error);
     }
   }
-  return imageNames;
 }
 
-/**
- * Fetches whatever `transfer.file` still lacks, and returns the names of its images.
- * The PDF gets its final name last, so that name proves that the book is complete and verified.
- */
-export async function transferBook(services: TransferServices, transfer: Transfer): Promise<string[]> {
+/** The PDF gets its final name only after verification, so a file with that name needs no further check. */
+async function storeVerifiedPdf(services: TransferServices, transfer: Transfer): Promise<void> {
   const { fileStore } = services;
   const pdfName = getPdfName(transfer.file);
   const partialName = getPartialName(pdfName);
-
-  // Verification cannot be aborted, so a transfer that was paused during it has finished.
-  if ((await fileStore.getFileSize(pdfName)) > 0) return downloadImages(services, transfer);
+  if ((await fileStore.getFileSize(pdfName)) > 0) return;
 
   try {
     await downloadPdf(services, transfer);
-    const imageNames = await downloadImages(services, transfer);
     await verifyPdf(fileStore, partialName, transfer.file.book);
-    await fileStore.renameFile(partialName, pdfName);
-    return imageNames;
   } catch (error) {
     if (hasErrorCode(error, 'corrupt')) await fileStore.deleteFile(partialName);
     throw error;
   }
+  await fileStore.renameFile(partialName, pdfName);
+}
+
+/** Fetches whatever `transfer.file` still lacks. */
+export async function transferBook(services: TransferServices, transfer: Transfer): Promise<StoredImages> {
+  await storeVerifiedPdf(services, transfer);
+  transfer.onVerified();
+  await downloadImages(services, transfer);
+  await services.fileStore.appendBytes(getCompletionMarkerName(transfer.file), new Uint8Array(1));
+  return getStoredImages(services.fileStore, transfer.file);
 }
