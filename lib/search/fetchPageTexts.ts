@@ -1,7 +1,8 @@
-import { HttpStatusError, readJsonBody, type HttpClient, type HttpResponse } from '@/lib/api/httpClient';
+import { HttpStatusError, readJsonBody, RequestTimeoutError, type HttpClient } from '@/lib/api/httpClient';
 import type { components } from '@/lib/api/schema.generated';
 import type { Book } from '@/lib/catalog/book';
 
+import { fetchTextInRanges } from './fetchTextInRanges';
 import { MAX_PAGE } from './pageKeys';
 
 export type PageText = components['schemas']['PageText'];
@@ -29,16 +30,28 @@ function parsePageTexts(body: unknown, pageCount: number): PageText[] {
   return body;
 }
 
-async function readPageTexts(response: HttpResponse, { textPath, pageCount }: Book): Promise<PageText[]> {
-  if (response.status >= 500) throw new HttpStatusError(response.status, textPath);
+async function readPageTexts({ textPath, pageCount }: Book, readBody: () => unknown): Promise<PageText[]> {
   try {
-    return parsePageTexts(await readJsonBody(response, textPath), pageCount);
+    return parsePageTexts(await readBody(), pageCount);
   } catch (error) {
     throw new TextFileError(`Text file ${textPath} is missing, truncated or malformed`, { cause: error });
   }
 }
 
-/** Downloads and validates the text file of `book`. Throws `TextFileError` if the file itself is at fault. */
-export function fetchPageTexts(httpClient: HttpClient, book: Book, signal?: AbortSignal): Promise<PageText[]> {
-  return httpClient.sendRequest(book.textPath, { signal }, (response) => readPageTexts(response, book));
+/**
+ * Downloads and validates the text file of `book`. Throws `TextFileError` if the file itself is at fault.
+ * Only the whole file is served compressed, so ranges are used only if that request times out.
+ */
+export async function fetchPageTexts(httpClient: HttpClient, book: Book, signal: AbortSignal): Promise<PageText[]> {
+  const { textPath } = book;
+  try {
+    return await httpClient.sendRequest(textPath, { signal }, (response) => {
+      if (response.status >= 500) throw new HttpStatusError(response.status, textPath);
+      return readPageTexts(book, () => readJsonBody(response, textPath));
+    });
+  } catch (error) {
+    if (!(error instanceof RequestTimeoutError)) throw error;
+    const json = await fetchTextInRanges(httpClient, textPath, signal);
+    return readPageTexts(book, () => JSON.parse(json));
+  }
 }

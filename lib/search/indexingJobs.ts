@@ -1,4 +1,3 @@
-import { RequestAbortedError } from '@/lib/api/httpClient';
 import type { Book } from '@/lib/catalog/book';
 import type { CoreServices } from '@/lib/coreServices';
 
@@ -68,7 +67,8 @@ export class IndexingJobs {
       await writeBookIndex(this.services.searchDatabase, book, pages);
       this.consecutiveErrorCount = 0;
     } catch (error) {
-      if (!(error instanceof RequestAbortedError)) this.recordFailure(book, error);
+      // An aborted book stays pending.
+      if (!signal.aborted) this.recordFailure(book, error);
     }
     this.endedBookIds.push(book.id);
     this.onJobEnd();

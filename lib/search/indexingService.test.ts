@@ -1,4 +1,5 @@
 import { setFavorite } from '@/lib/annotations/favoriteRepository';
+import { RequestTimeoutError } from '@/lib/api/httpClient';
 import { recordBookOpened } from '@/lib/reading/readingStateRepository';
 import { seedInstalledBook } from '@/test/support/searchIndex';
 import { createIndexingHarness } from '@/test/support/searchIndexing';
@@ -182,6 +183,15 @@ describe('failures', () => {
     await harness.startIndexing('unreachable');
 
     expect(harness.server.requests.length).toBeLessThanOrEqual(MAX_CONSECUTIVE_ERRORS + 1);
+  });
+
+  it('does not count an aborted range as a failure', async () => {
+    jest.spyOn(harness.httpClient, 'sendRequest').mockRejectedValueOnce(new RequestTimeoutError());
+    await startStalledIndexing();
+
+    await harness.indexing.stopService();
+
+    expect(harness.logger.warn).not.toHaveBeenCalled();
   });
 
   it('finishes a book whose text arrived before the connection was lost', async () => {
