@@ -4,11 +4,12 @@ import { Platform } from 'react-native';
 
 import { nativePdfViews } from '@/test/fakes/reactNativePdf';
 
-import { JUMP_TIMEOUT_MS } from './pageTracker';
 import { PdfViewer } from './PdfViewer';
 
 jest.mock('react-native-pdf', () => jest.requireActual('@/test/fakes/reactNativePdf'));
 jest.useFakeTimers();
+
+const LONG_DELAY_MS = 5000;
 
 const getView = () => nativePdfViews.at(-1);
 
@@ -67,6 +68,20 @@ describe.each([
     expect(onPageChange).not.toHaveBeenCalled();
   });
 
+  it('reports none of the pages shown during loading when their events are delayed', () => {
+    // iOS sends them together with the load event. Android posts them to the main thread, which can be busy.
+    const delayMs = Platform.select({ ios: 0, android: LONG_DELAY_MS });
+    const { onPageChange } = renderViewer(options);
+
+    runOnView((view) => {
+      view.loadFile();
+      view.deliverNextEvent();
+      jest.advanceTimersByTime(delayMs);
+    });
+
+    expect(onPageChange).not.toHaveBeenCalled();
+  });
+
   it("reports a swipe with the file's page number", () => {
     const { onPageChange } = renderLoadedViewer(options);
 
@@ -95,14 +110,33 @@ describe.each([
     expect(getView().visiblePage).toBe(88);
   });
 
-  it('reports swipes again after a jump that sent no event', () => {
+  it('reports a swipe immediately after a jump to the page on screen', () => {
     const { ref, onPageChange } = renderLoadedViewer(options);
     ref.current.goToPage(37);
-    jest.advanceTimersByTime(JUMP_TIMEOUT_MS);
 
     runOnView((view) => view.swipeForward());
 
     expect(onPageChange.mock.calls).toEqual([[38]]);
+  });
+
+  it('reports a swipe immediately after a jump beyond the last page', () => {
+    const { ref, onPageChange } = renderLoadedViewer(options);
+    ref.current.goToPage(999);
+
+    runOnView((view) => view.swipeBackward());
+
+    expect(onPageChange.mock.calls).toEqual([[239]]);
+  });
+
+  it('reports swipes again after a jump whose target iOS did not report', () => {
+    const { ref, onPageChange } = renderLoadedViewer(options);
+    ref.current.goToPage(88);
+    if (Platform.OS === 'ios') getView().pendingEvents = [];
+    jest.advanceTimersByTime(LONG_DELAY_MS);
+
+    runOnView((view) => view.swipeForward());
+
+    expect(onPageChange.mock.calls).toEqual([[89]]);
   });
 
   it('keeps the page when the view loads the file again', () => {

@@ -1,9 +1,13 @@
+import { Platform } from 'react-native';
 import type { PdfRef } from 'react-native-pdf';
 
 import { clampNumber } from '@/lib/clampNumber';
 
-/** The library sends no event for a jump to the page on screen, so the wait for one has to end. */
-export const JUMP_TIMEOUT_MS = 500;
+/**
+ * How long page events are dropped while a jump's target has not been reported.
+ * Android reports every target, however late. iOS omits one that is on screen or is not the most visible page.
+ */
+const JUMP_TIMEOUT_MS = Platform.OS === 'ios' ? 500 : Infinity;
 
 interface PageTrackerOptions {
   initialPage: number;
@@ -31,11 +35,15 @@ export function createPageTracker({ initialPage, isMirrored }: PageTrackerOption
 
   const convertPage = (page: number) => (isMirrored ? pageCount + 1 - page : page);
 
-  function goToPage(page: number) {
-    currentPage = page;
-    if (pageCount === 0) return;
+  function startJumpTimeout() {
     jumpDeadline = performance.now() + JUMP_TIMEOUT_MS;
-    nativeView?.setPage(convertPage(clampNumber(page, 1, pageCount)));
+  }
+
+  function goToPage(page: number) {
+    const targetPage = pageCount === 0 ? page : clampNumber(page, 1, pageCount);
+    if (targetPage !== currentPage) startJumpTimeout();
+    currentPage = targetPage;
+    if (pageCount > 0) nativeView?.setPage(convertPage(targetPage));
   }
 
   return {
@@ -45,6 +53,7 @@ export function createPageTracker({ initialPage, isMirrored }: PageTrackerOption
     goToPage,
     handleLoad(loadedPageCount) {
       pageCount = loadedPageCount;
+      startJumpTimeout();
       // Android loads more than once, and starts a mirrored file on the wrong page each time.
       goToPage(currentPage);
     },

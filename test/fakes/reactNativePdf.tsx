@@ -33,13 +33,18 @@ class NativePdfView {
 
   setPage(nativePage) {
     if (nativePage < 1 || nativePage > PAGE_COUNT) throw new RangeError(`No page ${nativePage} in ${PAGE_COUNT} pages`);
-    if (nativePage === this.nativePage) return;
+    // Android also reports a jump to the page on screen.
+    if (Platform.OS === 'ios' && nativePage === this.nativePage) return;
     this.nativePage = nativePage;
     this.pendingEvents.push(() => this.props.onPageChanged(nativePage, PAGE_COUNT));
   }
 
   swipeForward() {
     this.setPage(this.nativePage + (this.isReversed ? -1 : 1));
+  }
+
+  swipeBackward() {
+    this.setPage(this.nativePage + (this.isReversed ? 1 : -1));
   }
 
   tapPage() {
@@ -52,8 +57,12 @@ class NativePdfView {
     this.setPage(page);
   }
 
+  deliverNextEvent() {
+    this.pendingEvents.shift()();
+  }
+
   deliverEvents() {
-    while (this.pendingEvents.length > 0) this.pendingEvents.shift()();
+    while (this.pendingEvents.length > 0) this.deliverNextEvent();
   }
 }
 
