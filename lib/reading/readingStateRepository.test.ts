@@ -19,6 +19,12 @@ it('resumes at the saved page', async () => {
   expect(await readResumePage(database, book)).toBe(37);
 });
 
+it('resumes at page 1 in a version that ends before the saved page', async () => {
+  await saveLastPage(database, book, 200);
+
+  expect(await readResumePage(database, { ...book, pageCount: 100 })).toBe(1);
+});
+
 it('records a first opening without a page turn', async () => {
   await recordBookOpened(database, book, 1000);
 
@@ -35,12 +41,12 @@ it('changes only lastOpenedAt when a book is reopened', async () => {
   expect(await listReadingStates(database)).toMatchObject([{ lastPage: 37, updatedAt: 1000, lastOpenedAt: 2000 }]);
 });
 
-it('stores the reset of a shortened book without changing updatedAt', async () => {
+it('keeps the progress made in a longer version when a shorter version is opened', async () => {
   await saveLastPage(database, book, 200, 1000);
 
   await recordBookOpened(database, { ...book, pageCount: 100 }, 2000);
 
-  expect(await listReadingStates(database)).toMatchObject([{ lastPage: 1, pageCount: 100, updatedAt: 1000 }]);
+  expect(await listReadingStates(database)).toMatchObject([{ lastPage: 200, pageCount: 240, updatedAt: 1000 }]);
 });
 
 it.each([

@@ -20,15 +20,13 @@ export async function readResumePage(database: SqlReader, book: OpenedBook): Pro
   return state ? getResumePage(state, book.pageCount) : 1;
 }
 
-/** Leaves `updatedAt` alone, so that opening a book never overrides progress synced from another device. */
+/** Changes only `lastOpenedAt` of a stored state, whose page can come from a longer version on another device. */
 export function recordBookOpened(database: Database, book: OpenedBook, now = Date.now()): Promise<void> {
   return database.runTransaction(['readingStates'], async (transaction) => {
-    const resumePage = await readResumePage(transaction, book);
     await transaction.runQuery(
-      `INSERT INTO readingStates (bookId, lastPage, pageCount, updatedAt, lastOpenedAt) VALUES (?, ?, ?, 0, ?)
-       ON CONFLICT (bookId) DO UPDATE
-       SET lastPage = excluded.lastPage, pageCount = excluded.pageCount, lastOpenedAt = excluded.lastOpenedAt`,
-      [book.id, resumePage, book.pageCount, now],
+      `INSERT INTO readingStates (bookId, lastPage, pageCount, updatedAt, lastOpenedAt) VALUES (?, 1, ?, 0, ?)
+       ON CONFLICT (bookId) DO UPDATE SET lastOpenedAt = excluded.lastOpenedAt`,
+      [book.id, book.pageCount, now],
     );
   });
 }
