@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/hooks/useLocale';
-import { sortAlphabetically } from '@/lib/catalog/collation';
+import { createSortText, sortAlphabetically } from '@/lib/catalog/collation';
 import { getOptionLabel, type Facet } from '@/lib/catalog/facets';
 import { countOptionMatches } from '@/lib/catalog/libraryIndex';
 
@@ -21,8 +21,11 @@ export function useFacetOptions({ entries, filter }: Library, facet: Facet): Fac
 
   const sortedOptions = useMemo(() => {
     const booksByOptionId = new Map(entries.map(({ book, optionIds }) => [optionIds[facet], book]));
-    const options = Array.from(booksByOptionId, ([id, book]) => ({ id, label: getOptionLabel(facet, book, t) }));
-    return sortAlphabetically(options, ({ label }) => label, language);
+    const options = Array.from(booksByOptionId, ([id, book]) => {
+      const label = getOptionLabel(facet, book, t);
+      return { id, label, sortText: createSortText(label) };
+    });
+    return sortAlphabetically(options, language);
   }, [entries, facet, language, t]);
 
   return useMemo(() => {

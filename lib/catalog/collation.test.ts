@@ -1,4 +1,11 @@
-import { getSortTitle, sortAlphabetically } from './collation';
+import { createSortText, getSortTitle, sortAlphabetically } from './collation';
+
+function sortTexts(texts, language) {
+  const items = texts.map((text) => ({ text, sortText: createSortText(text) }));
+  return sortAlphabetically(items, language).map(({ text }) => text);
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 it.each([
   ['en', 'The Coptic Year', 'Coptic Year'],
@@ -31,7 +38,27 @@ it.each([
 
 it.each([
   ['en', ['agpeya', 'Église', 'Psalm 2', 'Psalm 118', 'Zion', 'صوم']],
+  ['en', ['Saint', 'Saint Zeno', 'Saints']],
+  ['en', ['Ⲡⲓⲁⲅⲓⲟⲥ', 'Ⲡⲓⲱⲓⲕ', 'Ⲡⲓϣⲗⲏⲗ', 'Ⲡⲓϫⲱⲙ', 'Ϯⲁⲅⲓⲁ']],
+  ['de', ['Abba', 'Ägypten', 'Antonius', 'Buße', 'Bußgebet', 'Butros']],
+  ['fr', ['Codex', 'Cœur', 'Copte']],
   ['ar', ['أجبية', 'صوم', 'Agpeya']],
-] as const)('sorts by the rules of %s', (language, expected) => {
-  expect(sortAlphabetically(expected.toReversed(), String, language)).toEqual(expected);
+  ['ar', ['إبصلمودية', 'أجبية', 'اعتراف', 'مزمور ٢', 'مَزْمُور 50', 'مزمور ١١٨']],
+] as const)('sorts by the rules of %s: %j', (language, expected) => {
+  expect(sortTexts(expected.toReversed(), language)).toEqual(expected);
+});
+
+it('calls the collator no more often for 5,000 titles than for 500', () => {
+  const compare = jest.fn(new Intl.Collator('en').compare);
+  jest.spyOn(Intl, 'Collator').mockReturnValue({ compare });
+
+  const [smallCallCount, largeCallCount] = [500, 5000].map((length) => {
+    const titles = Array.from({ length }, (_value, index) => `${'ABCDEFG'[index % 7]} ${index}`);
+    compare.mockClear();
+    sortTexts(titles, 'en');
+    return compare.mock.calls.length;
+  });
+
+  expect(smallCallCount).toBeGreaterThan(0);
+  expect(largeCallCount).toBe(smallCallCount);
 });

@@ -1,6 +1,14 @@
 import { LANGUAGE_PROFILES, type UiLanguage } from '@/lib/i18n/languages';
+import { foldText } from '@/lib/search/foldText';
 
 import type { Book } from './book';
+
+/** Longer than any year, psalm or volume number in a title. */
+const PADDED_NUMBER_LENGTH = 6;
+
+/** ϣ to ϯ end the Coptic alphabet but have lower code points than the rest, so each gets a prefix that follows ⲱ. */
+const DEMOTIC_LETTER_PATTERN = /[\u03E3-\u03EF]/g;
+const LETTER_AFTER_COPTIC_OOU = '\u2CB3';
 
 const LEADING_PUNCTUATION_PATTERN = /^[^\p{L}\p{N}]+/u;
 
@@ -22,11 +30,32 @@ export function getSortTitle({ title, language }: Pick<Book, 'title' | 'language
   return text.slice(article.length).replace(LEADING_PUNCTUATION_PATTERN, '');
 }
 
-/** Sorts with one collator for the interface language. Numbers compare by value, so part 2 precedes part 10. */
-export function sortAlphabetically<Item>(items: Item[], getText: (item: Item) => string, language: UiLanguage): Item[] {
-  const { compare } = new Intl.Collator(LANGUAGE_PROFILES[language].intlLocale, { numeric: true });
-  return items
-    .map((item) => ({ item, text: getText(item) }))
-    .sort((first, second) => compare(first.text, second.text))
-    .map(({ item }) => item);
+/** Returns text whose code units are in alphabetical order within a script, and in which part 2 precedes part 10. */
+export function createSortText(text: string): string {
+  return foldText(text)
+    .replace(/\d+/g, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, '0'))
+    .replace(DEMOTIC_LETTER_PATTERN, (letter) => LETTER_AFTER_COPTIC_OOU + letter);
+}
+
+function compareCodeUnits(first: string, second: string): number {
+  return first < second ? -1 : Number(first > second);
+}
+
+/**
+ * Sorts by `sortText`, a result of `createSortText`. Each collator comparison is a Java call on Android, so the
+ * collator of `language` orders only the distinct initials, which puts that language's script first.
+ */
+export function sortAlphabetically<Item extends { sortText: string }>(items: Item[], language: UiLanguage): Item[] {
+  const itemsByInitial = new Map<string, Item[]>();
+  for (const item of items) {
+    const initial = item.sortText.charAt(0);
+    const group = itemsByInitial.get(initial);
+    if (group) group.push(item);
+    else itemsByInitial.set(initial, [item]);
+  }
+
+  const { compare } = new Intl.Collator(LANGUAGE_PROFILES[language].intlLocale);
+  return [...itemsByInitial]
+    .sort(([firstInitial], [secondInitial]) => compare(firstInitial, secondInitial))
+    .flatMap(([, group]) => group.sort((first, second) => compareCodeUnits(first.sortText, second.sortText)));
 }

@@ -2,17 +2,18 @@ import type { UiLanguage } from '@/lib/i18n/languages';
 import { foldText } from '@/lib/search/foldText';
 
 import type { Book } from './book';
-import { getSortTitle, sortAlphabetically } from './collation';
+import { createSortText, getSortTitle, sortAlphabetically } from './collation';
 import { FACETS, getOptionId, type Facet, type FacetSelection } from './facets';
 import { forEachInBatches } from './forEachInBatches';
 
 export const SORT_ORDERS = ['addedAt', 'title'] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
 
-/** A book with its text folded once, so that a keystroke only compares strings. */
+/** A book with its text folded once, so that a keystroke or a sort only compares strings. */
 export interface LibraryEntry {
   book: Book;
   searchText: string;
+  sortText: string;
   optionIds: Record<Facet, string>;
 }
 
@@ -26,14 +27,15 @@ export async function createLibraryEntries(books: Book[]): Promise<LibraryEntry[
   await forEachInBatches(books, (book) => {
     const author = getOptionId('author', book.author);
     const optionIds = { category: getOptionId('category', book.category), language: book.language, author };
-    entries.push({ book, searchText: `${foldText(book.title)} ${author}`, optionIds });
+    const searchText = `${foldText(book.title)} ${author}`;
+    entries.push({ book, searchText, sortText: createSortText(getSortTitle(book)), optionIds });
   });
   return entries;
 }
 
 /** `entries` is in the catalog's order, which is by date added. */
 export function sortEntries(entries: LibraryEntry[], sortOrder: SortOrder, language: UiLanguage): LibraryEntry[] {
-  return sortOrder === 'title' ? sortAlphabetically(entries, ({ book }) => getSortTitle(book), language) : entries;
+  return sortOrder === 'title' ? sortAlphabetically(entries, language) : entries;
 }
 
 /** Returns a predicate for folded text that contains every word of `query`, in any order. */
