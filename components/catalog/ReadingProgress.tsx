@@ -5,13 +5,13 @@ import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SPACING } from '@/constants/layout';
 import { useLocale } from '@/hooks/useLocale';
-import type { ReadingState } from '@/lib/reading/readingState';
+import type { ReadingPosition } from '@/lib/catalog/homeShelves';
 
-export function ReadingProgress({ state: { lastPage, pageCount } }: { state: ReadingState }) {
+export function ReadingProgress({ page, pageCount }: ReadingPosition) {
   const { t } = useTranslation('catalog');
   const { formatter } = useLocale();
-  const fraction = lastPage / pageCount;
-  const position = t('book.readingPosition', { page: lastPage, pageCount });
+  const fraction = page / pageCount;
+  const position = t('book.readingPosition', { page, pageCount });
 
   return (
     <View style={styles.progress}>

@@ -1,3 +1,4 @@
+import { useInstalledBooks } from '@/hooks/downloads/useInstalledBooks';
 import { useReadingStates } from '@/hooks/reading/useReadingStates';
 import { NEWLY_ADDED_LIMIT, selectHistoryShelves } from '@/lib/catalog/homeShelves';
 
@@ -8,7 +9,8 @@ export function useHomeShelves() {
   const { data: newlyAdded } = useNewestBooks(NEWLY_ADDED_LIMIT);
   const { data: states } = useReadingStates();
   const { data: openedBooks } = useBooks(states?.map(({ bookId }) => bookId));
+  const installedBooks = useInstalledBooks();
 
   if (!newlyAdded?.length || !states || !openedBooks) return null;
-  return { newlyAdded, ...selectHistoryShelves(states, openedBooks) };
+  return { newlyAdded, ...selectHistoryShelves(states, openedBooks, installedBooks) };
 }

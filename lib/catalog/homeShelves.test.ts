@@ -9,7 +9,8 @@ function createState(bookId: string, overrides = {}) {
 function selectShelfIds(states, publishedIds = states.map(({ bookId }) => bookId)) {
   const shelves = selectHistoryShelves(
     states,
-    publishedIds.map((id) => createBook({ id })),
+    publishedIds.map((id) => createBook({ id, pageCount: states[0].pageCount })),
+    [],
   );
   return {
     continueReading: shelves.continueReading.map(({ book }) => book.id),

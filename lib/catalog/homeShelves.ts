@@ -1,4 +1,4 @@
-import type { ReadingState } from '@/lib/reading/readingState';
+import { getResumePage, type ReadingState } from '@/lib/reading/readingState';
 
 import type { Book } from './book';
 
@@ -6,9 +6,14 @@ export const NEWLY_ADDED_LIMIT = 20;
 const CONTINUE_READING_LIMIT = 10;
 const RECENTLY_VIEWED_LIMIT = 20;
 
+export interface ReadingPosition {
+  page: number;
+  pageCount: number;
+}
+
 export interface BookInProgress {
   book: Book;
-  state: ReadingState;
+  position: ReadingPosition;
 }
 
 interface HistoryShelves {
@@ -16,20 +21,35 @@ interface HistoryShelves {
   recentlyViewed: Book[];
 }
 
-export function isInProgress({ lastPage, pageCount }: ReadingState): boolean {
-  return lastPage > 0 && lastPage < pageCount;
+/** Returns where the Reader reopens this version of a book, or `null` if that is its last page. */
+export function getUnfinishedPosition(state: ReadingState, { pageCount }: Book): ReadingPosition | null {
+  const page = getResumePage(state, pageCount);
+  return page < pageCount ? { page, pageCount } : null;
 }
 
-/** `states` is ordered most recently read first. A book that is not in `publishedBooks` is on neither shelf. */
-export function selectHistoryShelves(states: ReadingState[], publishedBooks: Book[]): HistoryShelves {
+/**
+ * `states` is ordered most recently read first. A book that is not in `publishedBooks` is on neither shelf, and one
+ * in `installedBooks` continues in that version.
+ */
+export function selectHistoryShelves(
+  states: ReadingState[],
+  publishedBooks: Book[],
+  installedBooks: Book[],
+): HistoryShelves {
   const booksById = new Map(publishedBooks.map((book) => [book.id, book]));
+  const installedBooksById = new Map(installedBooks.map((book) => [book.id, book]));
   const history = states.flatMap((state) => {
     const book = booksById.get(state.bookId);
     return book ? [{ book, state }] : [];
   });
 
   return {
-    continueReading: history.filter(({ state }) => isInProgress(state)).slice(0, CONTINUE_READING_LIMIT),
+    continueReading: history
+      .flatMap(({ book, state }) => {
+        const position = getUnfinishedPosition(state, installedBooksById.get(book.id) ?? book);
+        return position ? [{ book, position }] : [];
+      })
+      .slice(0, CONTINUE_READING_LIMIT),
     recentlyViewed: history
       .flatMap(({ book, state: { lastOpenedAt } }) => (lastOpenedAt === null ? [] : [{ book, lastOpenedAt }]))
       .sort((first, second) => second.lastOpenedAt - first.lastOpenedAt)

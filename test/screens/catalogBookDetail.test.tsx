@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FaultServer } from '@/dev/fault-server';
+import { saveLastPage } from '@/lib/reading/readingStateRepository';
+import { createTestServices } from '@/test/fakes/platform';
 import { renderApp } from '@/test/support/renderApp';
 
 import { expectTitles, pressControl, startCatalogServer } from './catalogSteps';
@@ -47,6 +49,26 @@ it("replaces the Library's earlier search when the same author is pressed again"
   await pressControl('link', 'Nitria Press');
 
   await expectTitles(['On the Incarnation', 'La prière du cœur']);
+});
+
+it("replaces the Library's author filter when a category is pressed", async () => {
+  await renderBookDetail('incarnation');
+  await pressControl('link', 'Nitria Press');
+  await expectTitles(['On the Incarnation', 'La prière du cœur']);
+  await pressControl('button', 'On the Incarnation, Nitria Press');
+
+  await pressControl('link', 'Church Fathers');
+
+  await expectTitles(['On the Incarnation', 'The Life of Antony']);
+});
+
+it('shows the reading position within the current page count', async () => {
+  const services = await createTestServices({ serverUrl: server.url });
+  await saveLastPage(services.userDatabase, { ...server.books[0], pageCount: 100 }, 37);
+
+  await renderApp({ ...services, path: '/book/incarnation' });
+
+  expect(await screen.findByText('Page 37 of 240')).toBeVisible();
 });
 
 it('says when a book has no searchable text', async () => {

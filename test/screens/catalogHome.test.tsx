@@ -134,6 +134,32 @@ describe('with a cached catalog', () => {
     expect(navigate).toHaveBeenCalledWith({ pathname: '/reader/[bookId]', params: { bookId: 'incarnation' } });
   });
 
+  it.each([
+    { lastPage: 200, pageCount: 100, expectedPosition: 'page 1 of 100' },
+    { lastPage: 240, pageCount: 300, expectedPosition: 'page 240 of 300' },
+  ])('continues at $expectedPosition after an update changes the page count', async (testCase) => {
+    await saveLastPage(services.userDatabase, server.books[0], testCase.lastPage);
+    server.publishBook({ id: 'incarnation', title: 'On the Incarnation', pageCount: testCase.pageCount });
+
+    await renderApp(services);
+
+    const name = `Continue reading On the Incarnation, ${testCase.expectedPosition}`;
+    expect(await screen.findByRole('button', { name })).toBeVisible();
+  });
+
+  it('continues in the downloaded version of a shortened book', async () => {
+    await saveLastPage(services.userDatabase, server.books[0], 200);
+    await renderApp({ ...services, path: '/book/incarnation' });
+    await pressControl('button', 'Download');
+    await screen.findByRole('button', { name: 'Remove download' });
+    screen.unmount();
+    server.publishBook({ id: 'incarnation', title: 'Abridged', pageCount: 100 });
+
+    await renderApp(services);
+
+    expect(await screen.findByRole('button', { name: 'Continue reading Abridged, page 200 of 240' })).toBeVisible();
+  });
+
   it('removes an unpublished book from Recently Viewed', async () => {
     await saveLastPage(services.userDatabase, server.books[0], 37);
     await saveLastPage(services.userDatabase, server.books[1], 1);

@@ -8,10 +8,11 @@ import { BookActions } from '@/components/downloads/BookActions';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
+import { useInstalledBook } from '@/hooks/downloads/useInstalledBooks';
 import { useReadingStates } from '@/hooks/reading/useReadingStates';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Book } from '@/lib/catalog/book';
-import { isInProgress } from '@/lib/catalog/homeShelves';
+import { getUnfinishedPosition } from '@/lib/catalog/homeShelves';
 import { clampNumber } from '@/lib/clampNumber';
 
 import { BookCover } from '../BookCover';
@@ -34,6 +35,8 @@ export function BookDetails({ book, isUnpublished }: { book: Book; isUnpublished
     MAX_COVER_WIDTH,
   );
   const readingState = useReadingStates().data?.find(({ bookId }) => bookId === book.id);
+  const installedBook = useInstalledBook(book.id);
+  const position = readingState && getUnfinishedPosition(readingState, installedBook?.book ?? book);
 
   return (
     <ScreenScrollView contentContainerStyle={isWide && styles.twoColumns}>
@@ -46,7 +49,7 @@ export function BookDetails({ book, isUnpublished }: { book: Book; isUnpublished
         {isUnpublished && (
           <Notice icon={BookX} title={t('common:bookUnavailable')} message={t('detail.unpublishedDownloadMessage')} />
         )}
-        {readingState && isInProgress(readingState) && <ReadingProgress state={readingState} />}
+        {position && <ReadingProgress {...position} />}
         <BookActions book={book} />
         {isStacked && <BookFacts book={book} />}
         {book.isSearchable === false && (

@@ -18,7 +18,7 @@ const COVER_WIDTH = 76;
 /** In dp of unscaled text. */
 const MAX_CARD_WIDTH = 420;
 
-export function ContinueReadingCard({ book, state, isOnlyCard }: BookInProgress & { isOnlyCard: boolean }) {
+export function ContinueReadingCard({ book, position, isOnlyCard }: BookInProgress & { isOnlyCard: boolean }) {
   const { t } = useTranslation('catalog');
   const { fontScale, isStacked } = useWindowLayout();
   const { contentWidth } = useGridLayout();
@@ -26,7 +26,7 @@ export function ContinueReadingCard({ book, state, isOnlyCard }: BookInProgress 
 
   return (
     <Touchable
-      aria-label={t('home.continueBook', { title: book.title, page: state.lastPage, pageCount: state.pageCount })}
+      aria-label={t('home.continueBook', { title: book.title, ...position })}
       onPress={() => openReader(book.id)}
       style={{ width: Math.min(availableWidth, MAX_CARD_WIDTH * fontScale) }}
     >
@@ -41,7 +41,7 @@ export function ContinueReadingCard({ book, state, isOnlyCard }: BookInProgress 
               {book.author}
             </AppText>
           </View>
-          <ReadingProgress state={state} />
+          <ReadingProgress {...position} />
         </View>
       </Card>
     </Touchable>

@@ -40,8 +40,13 @@ export function HomeShelves() {
       {continueReading.length > 0 && (
         <HomeSection title={t('home.continueReading')}>
           <Shelf firstBookId={continueReading[0]?.book.id}>
-            {continueReading.map(({ book, state }) => (
-              <ContinueReadingCard key={book.id} book={book} state={state} isOnlyCard={continueReading.length === 1} />
+            {continueReading.map(({ book, position }) => (
+              <ContinueReadingCard
+                key={book.id}
+                book={book}
+                position={position}
+                isOnlyCard={continueReading.length === 1}
+              />
             ))}
           </Shelf>
         </HomeSection>
