@@ -68,6 +68,29 @@ describe('book identity', () => {
     expect(await curator.getOnlyBook()).toMatchObject({ id: '1', title: 'The Agpeya', version: 1 });
   });
 
+  it.each(['1', 'b-001'])('is not passed on when a second spreadsheet repeats the serial number %s', async (id) => {
+    const curator = await createTestCurator();
+    await curator.publishLines([`${HEADER},id`, `${AGPEYA_ROW},${id}`]);
+
+    const { output } = await curator.publishLines([`${HEADER},id`, `${PSALMS_ROW},${id}`]);
+
+    expect(output).toContain(`The id "${id}" belongs to "The Agpeya"`);
+    expect(await curator.getOnlyBook()).toMatchObject({ title: 'The Agpeya', version: 1 });
+  });
+
+  it('is not passed on to a translation with the same title and file name in another directory', async () => {
+    const { curator, original } = await publishAgpeya();
+    await curator.writeSourceFiles({
+      'french/agpeya.pdf': REVISED_PDF,
+      'french/books.csv': `${HEADER}\nagpeya.pdf,The Agpeya,Traditional,fr,Prayer`,
+    });
+
+    const { output } = await curator.publishFile('french/books.csv');
+
+    expect(output).toContain('If it is another, write a new id.');
+    expect(await curator.getOnlyBook()).toEqual(original);
+  });
+
   it('stays with the id and title when two PDFs that were mixed up are exchanged', async () => {
     const curator = await createTestCurator({ 'agpeya.pdf': PSALMS_PDF, 'psalms.pdf': AGPEYA_PDF });
     const lines = [`${HEADER},id`, `${AGPEYA_ROW},agpeya`, `${PSALMS_ROW},psalms`];

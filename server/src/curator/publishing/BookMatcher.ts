@@ -12,7 +12,10 @@ export interface BookMatch {
   existingBook?: BookRecord;
 }
 
-type Identity = Pick<BookRecord, 'pdfHash' | 'sourcePath' | 'title'> & { id?: string };
+type Identity = Pick<BookRecord, 'pdfHash' | 'sourcePath' | 'title' | 'language'> & { id?: string };
+
+/** Such as "7" or "b-007". Another spreadsheet, or a renumbered one, repeats these ids by accident. */
+const SERIAL_NUMBER_PATTERN = /^[a-z]{0,2}-?\d+$/;
 
 /** In order of precedence. An unchanged PDF and title outrank the id, so that renumbered rows cannot swap books. */
 const IDENTITY_KEY_GETTERS: ((identity: Identity) => string | undefined)[] = [
@@ -20,7 +23,8 @@ const IDENTITY_KEY_GETTERS: ((identity: Identity) => string | undefined)[] = [
   ({ pdfHash, title }) => `${pdfHash}\n${getSpellingKey(title)}`,
   ({ id }) => id,
   ({ pdfHash }) => pdfHash,
-  ({ sourcePath, title }) => `${getPathKey(sourcePath)}\n${getSpellingKey(title)}`,
+  // A path is relative to its spreadsheet, so translations in two directories can share both path and title.
+  ({ sourcePath, title, language }) => `${getPathKey(sourcePath)}\n${getSpellingKey(title)}\n${language}`,
 ];
 
 /**
@@ -60,6 +64,11 @@ export class BookMatcher {
       const remedy = "Write that id, because readers' notes depend on it.";
       throw new RowError(source, 'id', `This book is already published with the id "${existingBook.id}". ${remedy}`);
     }
+    if (SERIAL_NUMBER_PATTERN.test(existingBook.id) && hasOnlyIdInCommon(source, existingBook)) {
+      const cause = `The id "${existingBook.id}" belongs to "${existingBook.title}", which has another PDF and file name.`;
+      const remedy = 'Write another id. If it is the same book, publish the new PDF first and change the title after.';
+      throw new RowError(source, 'id', `${cause} ${remedy}`);
+    }
     return { id: existingBook.id, source, existingBook };
   }
 
@@ -72,7 +81,7 @@ export class BookMatcher {
   private createId(source: SourceBook): string {
     const [bookAtPath] = this.unmatchedBooksByPath.get(getPathKey(source.file)) ?? [];
     if (bookAtPath) {
-      const cause = `"${bookAtPath.title}" was published from this file, but the title and the PDF have both changed.`;
+      const cause = `"${bookAtPath.title}" has this file name too, but another PDF and another title or language.`;
       const remedy = `If it is the same book, write the id "${bookAtPath.id}". If it is another, write a new id.`;
       throw new RowError(source, 'id', `${cause} ${remedy}`);
     }
@@ -88,6 +97,14 @@ function getIdentity({ id, pdfFile, file, title }: SourceBook): Identity {
 
 function getPathKey(sourcePath: string): string {
   return sourcePath.toLowerCase();
+}
+
+function hasOnlyIdInCommon(source: SourceBook, book: BookRecord): boolean {
+  return (
+    source.pdfFile.hash !== book.pdfHash &&
+    getPathKey(source.file) !== getPathKey(book.sourcePath) &&
+    getSpellingKey(source.title) !== getSpellingKey(book.title)
+  );
 }
 
 /** Unpublishing a book and giving its row another id is how a curator starts over with a new book. */
