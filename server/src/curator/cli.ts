@@ -58,7 +58,12 @@ program
   .command('publish')
   .description('add or update the books that a spreadsheet lists')
   .argument('<spreadsheetPath>', '.xlsx or .csv file with the columns file, title, author, language and category')
-  .option('--dry-run', 'check everything and list what would change, without changing it', false)
+  .addOption(
+    new Option('--dry-run', 'check everything and list what would change, without changing it')
+      .default(false)
+      // If "--" is omitted from "npm run curator --", npm consumes the flag and sets this variable instead.
+      .env('npm_config_dry_run'),
+  )
   .addOption(new Option('--ocr <mode>', 'recognize the text of scanned pages').choices(['auto', 'off']).default('auto'))
   .action(runPublishCommand);
 

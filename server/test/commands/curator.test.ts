@@ -1,9 +1,11 @@
+import { exec } from 'node:child_process';
+import { promisify } from 'node:util';
 import { describe, expect, it, vi } from 'vitest';
 import { listBooks } from '../../src/catalog/catalogRepository';
 import { isContentStored } from '../../src/curator/storedContent';
 import { createPdf } from '../createPdf';
 import { AGPEYA_ROW, createTestCurator, HEADER, PSALMS_ROW } from '../support/createTestCurator';
-import { startProcess, TYPESCRIPT_ARGUMENTS, WAIT_OPTIONS } from '../support/startProcess';
+import { SERVER_DIRECTORY, startProcess, TYPESCRIPT_ARGUMENTS, WAIT_OPTIONS } from '../support/startProcess';
 import type { FileContents } from '../support/writeFiles';
 
 const PUBLISH_ARGUMENTS = ['publish', 'books.csv', '--ocr', 'off'];
@@ -34,6 +36,19 @@ describe('curator publish', () => {
 
     expect(output).toMatch(/Failed +1\n/);
     expect(exitCode).toBe(1);
+  });
+
+  it('changes nothing when --dry-run is passed to npm without "--"', async () => {
+    const { database, environment, sourceDirectory } = await prepareCommand([AGPEYA_ROW]);
+    const command = `npm --prefix "${SERVER_DIRECTORY}" run curator publish books.csv --dry-run`;
+
+    const { stdout } = await promisify(exec)(command, {
+      cwd: sourceDirectory,
+      env: { ...process.env, ...environment },
+    });
+
+    expect(stdout).toMatch(/To add +1/);
+    expect(await listBooks(database)).toEqual([]);
   });
 
   it('adds each book once when two runs start together', async () => {
