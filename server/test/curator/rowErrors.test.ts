@@ -31,6 +31,7 @@ describe('a row with an error', () => {
     ['agpeya.pdf, ,Author,en,Prayer', 'column "title", agpeya.pdf: The cell is empty.'],
     ['agpeya.pdf,???????,Author,ar,Prayer', 'column "title", agpeya.pdf: Letters were saved as question marks.'],
     ['agpeya.pdf,Title,#N/A,en,Prayer', 'column "author", agpeya.pdf: The cell holds a formula error.'],
+    ['agpeya.pdf,#DIV/0!,Author,en,Prayer', 'column "title", agpeya.pdf: The cell holds a formula error.'],
     ['agpeya.pdf,Title,Author,Greek,Prayer', 'column "language", agpeya.pdf: "Greek" is not a known language.'],
     [`${AGPEYA_ROW},../book`, 'column "id", agpeya.pdf: Use up to 64 of the characters'],
     [`${AGPEYA_ROW},,03/04/2024`, 'column "addedAt", agpeya.pdf: "03/04/2024" can mean two days. Write 2024-04-03 or'],

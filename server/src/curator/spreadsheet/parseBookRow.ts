@@ -15,7 +15,8 @@ const MAX_NAME_LENGTH = 300;
 /** Excel's plain "CSV" format saves each Arabic or Coptic letter as a question mark. */
 const LOST_LETTERS = '???';
 
-const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|NAME\?|VALUE!|ERROR!)$/;
+/** #N/A, #DIV/0!, #NAME? and the like, which Excel translates: #NV, #WERT!, #NOM? */
+const FORMULA_ERROR_PATTERN = /^#(N\/?[A-Z]|[A-Z/0]+[!?])$/;
 
 const requiredTextSchema = z.string('The cell is empty. Fill it in, or delete the row.');
 

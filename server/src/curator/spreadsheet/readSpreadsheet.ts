@@ -26,7 +26,8 @@ export async function readSpreadsheet(spreadsheetPath: string): Promise<Spreadsh
 
   const rows = table.rows
     .flatMap((texts, index) => (index <= headerIndex || isHeader(texts) ? [] : createRow(texts, columns, index + 1)))
-    .filter((row) => Object.keys(row.cells).length > 0);
+    // Serial numbers and unticked checkboxes are often filled down past the last book.
+    .filter(({ cells }) => REQUIRED_COLUMNS.some((column) => cells[column]));
   if (rows.length === 0) throw new Error('The spreadsheet has no books below its header.');
   rows.forEach(checkEncoding);
   return rows;
