@@ -1,6 +1,6 @@
 import os from 'node:os';
 import path from 'node:path';
-import { getErrorMessage } from '../errorDetails';
+import { getErrorCode, getErrorMessage } from '../errorDetails';
 import { MAX_PAGE_COUNT } from './pdf/document';
 import type { PdfSummary } from './pdf/inspectPdf';
 import type { PdfErrorCode } from './pdf/processPdf';
@@ -21,7 +21,10 @@ const PDF_ERROR_MESSAGES: Record<PdfErrorCode, string> = {
   'too-many-pages': `The PDF has more than ${MAX_PAGE_COUNT.toLocaleString('en')} pages. Split it into volumes.`,
 };
 
-/** Processes PDFs on every core, and reports any failure as a `RowError` of the row that names the PDF. */
+/** A storage directory that is full or not writable would fail every book, so these errors end the run. */
+const STORAGE_ERROR_CODE_PATTERN = /^E(NOSPC|DQUOT|ROFS|ACCES|NOTDIR)$/;
+
+/** Processes PDFs on every core, and reports a PDF's failure as a `RowError` of the row that names it. */
 export class PdfWorkerClient {
   private readonly pool = new WorkerPool({
     workerUrl: WORKER_URL,
@@ -49,6 +52,10 @@ export class PdfWorkerClient {
 
 async function unwrapResult<Value>(row: RowReference, task: Promise<unknown>): Promise<Value> {
   const result = (await task.catch((error: unknown) => {
+    if (STORAGE_ERROR_CODE_PATTERN.test(getErrorCode(error) ?? '')) {
+      const remedy = 'Ask your administrator to check the free space and permissions of STORAGE_DIRECTORY.';
+      throw new Error(`The books cannot be stored (${getErrorMessage(error)}). ${remedy}`, { cause: error });
+    }
     const remedy = 'Publish again, and if that fails too, save a new copy from a PDF reader.';
     throw new RowError(row, 'file', `The PDF could not be processed (${getErrorMessage(error)}). ${remedy}`);
   })) as PdfTaskResult<Value>;

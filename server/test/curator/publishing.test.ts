@@ -5,6 +5,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { getCatalogVersion, listBooks } from '../../src/catalog/catalogRepository';
 import { serializeBook } from '../../src/catalog/serializeBook';
 import { hashContent } from '../../src/files/contentHash';
+import { FileStorage } from '../../src/files/FileStorage';
 import { createPdf } from '../createPdf';
 import { AGPEYA_PDF, AGPEYA_ROW, createTestCurator, HEADER, PSALMS_ROW } from '../support/createTestCurator';
 import { startTestServer } from '../support/testResources';
@@ -158,6 +159,17 @@ describe('a repeated run', () => {
 
     const expectedProgress = { completedBookCount: 1, bookCount: 1, completedPageCount: 2, pageCount: 2 };
     expect(onProgress).toHaveBeenLastCalledWith(expectedProgress);
+  });
+});
+
+describe('a storage directory that cannot be written', () => {
+  it('ends the run with its cause instead of failing each PDF', async () => {
+    const curator = await createTestCurator({ 'not-a-directory': '' });
+    const storage = new FileStorage(path.join(curator.sourceDirectory, 'not-a-directory'));
+
+    const result = curator.publishLines([HEADER, AGPEYA_ROW], { storage });
+
+    await expect(result).rejects.toThrow(/The books cannot be stored .* STORAGE_DIRECTORY/);
   });
 });
 
