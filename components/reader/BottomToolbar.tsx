@@ -15,8 +15,8 @@ import { findChapter, type Chapter } from '@/lib/reading/outline';
 
 import { PageScrubber } from './PageScrubber';
 import type { ReaderSheetName } from './ReaderSheet';
-import { ReturnChip } from './ReturnChip';
 import { ScrubPreview } from './ScrubPreview';
+import { SuggestionChip } from './SuggestionChip';
 import { ThumbnailStrip } from './ThumbnailStrip';
 import { Toolbar } from './Toolbar';
 
@@ -32,7 +32,7 @@ export function BottomToolbar({ file, chapters, navigation, onOpenSheet }: Botto
   const { width, height, isWide } = useWindowLayout();
   const [isStripVisible, setIsStripVisible] = useState(false);
   const [previewPage, setPreviewPage] = useState<number | null>(null);
-  const { page, returnPage, jumpToPage, undoJump } = navigation;
+  const { page, suggestion, jumpToPage, acceptSuggestion } = navigation;
   const isSingleRow = isWide || width > height;
 
   return (
@@ -40,7 +40,7 @@ export function BottomToolbar({ file, chapters, navigation, onOpenSheet }: Botto
       {previewPage !== null && (
         <ScrubPreview file={file} page={previewPage} chapter={findChapter(chapters, previewPage)} />
       )}
-      {previewPage === null && returnPage !== undefined && <ReturnChip page={returnPage} onPress={undoJump} />}
+      {previewPage === null && suggestion && <SuggestionChip suggestion={suggestion} onPress={acceptSuggestion} />}
       <Toolbar edge="bottom">
         {isStripVisible && <ThumbnailStrip file={file} currentPage={page} onSelectPage={jumpToPage} />}
         <View style={isSingleRow && styles.singleRow}>

@@ -28,7 +28,16 @@ export function Reader({ file, resumePage, requestedPage }: ReaderProps) {
   const [sheetName, setSheetName] = useState<ReaderSheetName | null>(null);
   const { page } = navigation;
   const toggleToolbars = () => setAreToolbarsVisible((areVisible) => !areVisible);
-  useSaveProgress(book, page, resumePage);
+
+  useSaveProgress({
+    book,
+    page,
+    resumePage,
+    onPageSynced(syncedPage) {
+      navigation.suggestSyncedPage(syncedPage);
+      setAreToolbarsVisible(true);
+    },
+  });
 
   return (
     <View style={styles.reader}>

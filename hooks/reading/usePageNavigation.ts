@@ -1,7 +1,13 @@
 import { useState, type RefObject } from 'react';
 
 import { clampNumber } from '@/lib/clampNumber';
-import { applyJump, applyPageTurn, getInitialPosition } from '@/lib/reading/pagePosition';
+import {
+  applyJump,
+  applyPageTurn,
+  applySyncedPage,
+  getInitialPosition,
+  type PagePosition,
+} from '@/lib/reading/pagePosition';
 import type { PdfViewerHandle } from '@/lib/reading/readerPlatform';
 
 interface PageNavigationOptions {
@@ -11,14 +17,12 @@ interface PageNavigationOptions {
   requestedPage: number | null;
 }
 
-export interface PageNavigation {
-  page: number;
-  /** The page that the latest jump started from, while a return to it is offered. */
-  returnPage: number | undefined;
+export interface PageNavigation extends PagePosition {
   /** A `page` beyond the end, such as that of a bookmark in a shortened book, opens the last page. */
   jumpToPage: (page: number) => void;
-  undoJump: () => void;
+  acceptSuggestion: () => void;
   handlePageTurn: (page: number) => void;
+  suggestSyncedPage: (page: number) => void;
 }
 
 /** Holds the Reader's current page, and keeps the viewer on it. */
@@ -28,21 +32,21 @@ export function usePageNavigation(options: PageNavigationOptions): PageNavigatio
   const [position, setPosition] = useState(() =>
     getInitialPosition(resumePage, clampPage(requestedPage ?? resumePage)),
   );
-  const returnPage = position.jump?.sourcePage;
 
   return {
-    page: position.page,
-    returnPage,
+    ...position,
     jumpToPage(page) {
       const targetPage = clampPage(page);
       viewerRef.current?.goToPage(targetPage);
       setPosition((current) => applyJump(current, targetPage));
     },
-    undoJump() {
-      if (returnPage === undefined) return;
-      viewerRef.current?.goToPage(returnPage);
-      setPosition({ page: returnPage, jump: null });
+    acceptSuggestion() {
+      if (!position.suggestion) return;
+      const { page } = position.suggestion;
+      viewerRef.current?.goToPage(page);
+      setPosition({ page, suggestion: null });
     },
     handlePageTurn: (page) => setPosition((current) => applyPageTurn(current, clampPage(page))),
+    suggestSyncedPage: (page) => setPosition((current) => applySyncedPage(current, page)),
   };
 }

@@ -13,6 +13,7 @@ jest.useFakeTimers();
 const book = createBook();
 let services;
 let hook;
+let onPageSynced;
 
 async function readPageAfter(durationMs) {
   await jest.advanceTimersByTimeAsync(durationMs);
@@ -21,13 +22,17 @@ async function readPageAfter(durationMs) {
 
 beforeEach(async () => {
   services = await createTestServices();
+  onPageSynced = jest.fn();
   const queryClient = new QueryClient();
   const wrapper = ({ children }) => (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </ServicesContext>
   );
-  hook = renderHook(({ page }) => useSaveProgress(book, page, 1), { wrapper, initialProps: { page: 1 } });
+  hook = renderHook(({ page }) => useSaveProgress({ book, page, resumePage: 1, onPageSynced }), {
+    wrapper,
+    initialProps: { page: 1 },
+  });
 });
 
 it('saves the page one second after it changes', async () => {
@@ -41,6 +46,14 @@ it('saves the page at once when the app leaves the foreground', async () => {
   hook.rerender({ page: 2 });
 
   services.lifecycle.setState({ isForeground: false });
+
+  expect(await readPageAfter(0)).toBe(2);
+});
+
+it('saves the page at once when it changes in the background', async () => {
+  services.lifecycle.setState({ isForeground: false });
+
+  hook.rerender({ page: 2 });
 
   expect(await readPageAfter(0)).toBe(2);
 });
@@ -59,4 +72,21 @@ it('keeps a page that was synced while the Reader was idle', async () => {
   hook.unmount();
 
   expect(await readPageAfter(1000)).toBe(90);
+});
+
+it('reports a synced page once', async () => {
+  await saveLastPage(services.userDatabase, book, 90);
+  await saveLastPage(services.userDatabase, { ...book, id: 'another-book' }, 5);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(onPageSynced.mock.calls).toEqual([[90]]);
+});
+
+it('does not report its own overlapping saves as synced', async () => {
+  services.lifecycle.setState({ isForeground: false });
+
+  for (const page of [2, 3, 4]) hook.rerender({ page });
+
+  expect(await readPageAfter(0)).toBe(4);
+  expect(onPageSynced).not.toHaveBeenCalled();
 });

@@ -1,10 +1,17 @@
-export interface PagePosition {
+/** A page that the Reader offers to open: the one before the latest jump, or the one reached on another device. */
+export interface PageSuggestion {
+  source: 'jump' | 'sync';
   page: number;
-  /** The latest jump, for as long as the Reader offers to undo it. */
-  jump: { sourcePage: number; targetPage: number } | null;
+  /** The page on screen when the suggestion was made. */
+  anchorPage: number;
 }
 
-/** A fast scroll skips fewer pages than this between two events, and reading on this far accepts a jump. */
+export interface PagePosition {
+  page: number;
+  suggestion: PageSuggestion | null;
+}
+
+/** A fast scroll skips fewer pages than this between two events, and reading on this far declines a suggestion. */
 const MAX_NEARBY_DISTANCE = 5;
 
 function isNearby(firstPage: number, secondPage: number): boolean {
@@ -12,17 +19,24 @@ function isNearby(firstPage: number, secondPage: number): boolean {
 }
 
 export function applyJump(position: PagePosition, page: number): PagePosition {
-  return page === position.page ? position : { page, jump: { sourcePage: position.page, targetPage: page } };
+  if (page === position.page) return position;
+  return { page, suggestion: { source: 'jump', page: position.page, anchorPage: page } };
 }
 
 /** Applies a page change made in the viewer. A distant `page` comes from an internal link, and counts as a jump. */
 export function applyPageTurn(position: PagePosition, page: number): PagePosition {
   if (!isNearby(position.page, page)) return applyJump(position, page);
-  const { jump } = position;
-  return { page, jump: jump && page !== jump.sourcePage && isNearby(jump.targetPage, page) ? jump : null };
+  const { suggestion } = position;
+  const isSuggestionKept = suggestion !== null && page !== suggestion.page && isNearby(suggestion.anchorPage, page);
+  return { page, suggestion: isSuggestionKept ? suggestion : null };
+}
+
+/** Only suggests `syncedPage`, because the user may be reading or annotating the page on screen. */
+export function applySyncedPage({ page }: PagePosition, syncedPage: number): PagePosition {
+  return { page, suggestion: syncedPage === page ? null : { source: 'sync', page: syncedPage, anchorPage: page } };
 }
 
 /** Opening a book in progress at another `page`, such as a search hit, is a jump from `resumePage`. */
 export function getInitialPosition(resumePage: number, page: number): PagePosition {
-  return resumePage === 1 ? { page, jump: null } : applyJump({ page: resumePage, jump: null }, page);
+  return resumePage === 1 ? { page, suggestion: null } : applyJump({ page: resumePage, suggestion: null }, page);
 }

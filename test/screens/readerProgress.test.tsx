@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { listReadingStates } from '@/lib/reading/readingStateRepository';
@@ -11,14 +11,20 @@ async function readState(platform) {
   return state;
 }
 
+async function reopenReader(path = '/reader/incarnation') {
+  await pressButton('Back');
+  await screen.findByRole('tab', { name: 'Home' });
+  act(() => router.navigate(path));
+  await screen.findByRole('button', { name: 'Go to page' });
+}
+
 it('resumes at a page that was turned just before leaving the Reader', async () => {
   await renderReader();
   fireEvent(getViewer(), 'pageChange', 2);
-  await pressButton('Back');
 
-  act(() => router.navigate('/reader/incarnation'));
+  await reopenReader();
 
-  expect(await screen.findByText('2 / 240')).toBeVisible();
+  expect(screen.getByText('2 / 240')).toBeVisible();
   expect(getViewer()).toHaveProp('page', 2);
 });
 
@@ -42,10 +48,24 @@ it.each([
   expect(getViewer()).toHaveProp('page', expectedPage);
 });
 
-it('saves the page that it was asked to open', async () => {
-  const platform = await renderReader({ page: 88 });
+describe('a book opened at a search hit or note', () => {
+  beforeEach(async () => {
+    await renderReader();
+    fireEvent(getViewer(), 'pageChange', 2);
+    await reopenReader('/reader/incarnation?page=88');
+  });
 
-  await pressButton('Back');
+  it('keeps its progress while no page is turned', async () => {
+    await reopenReader();
 
-  await waitFor(async () => expect(await readState(platform)).toMatchObject({ lastPage: 88 }));
+    expect(getViewer()).toHaveProp('page', 2);
+  });
+
+  it('saves its progress once a page is turned', async () => {
+    fireEvent(getViewer(), 'pageChange', 89);
+
+    await reopenReader();
+
+    expect(getViewer()).toHaveProp('page', 89);
+  });
 });
