@@ -11,7 +11,7 @@ import { createThumbnailSheet, renderThumbnail, TILES_PER_SHEET } from './thumbn
 export { PdfError, type PdfErrorCode } from './PdfError';
 
 /** Increment when the same PDF would give different output, so that the next publish processes every book again. */
-export const EXTRACTOR_VERSION = 2;
+export const EXTRACTOR_VERSION = 3;
 
 export interface PdfProgress {
   completedPageCount: number;
@@ -20,7 +20,6 @@ export interface PdfProgress {
 
 export interface ProcessPdfOptions {
   pdfPath: string;
-
   language: BookLanguage;
   ocrMode: 'auto' | 'off';
   /** Extracts the text even if the PDF forbids copying. */

@@ -29,7 +29,7 @@ function isRightToLeftLine(classes: string): boolean {
 }
 
 /** Reverses everything but the left-to-right runs, which are reversed twice. */
-function orderRightToLeft(texts: string[]): string[] {
+export function orderRightToLeft(texts: string[]): string[] {
   return replaceRuns(texts, LEFT_TO_RIGHT_RUN, (run) => run.toReversed()).reverse();
 }
 

@@ -12,7 +12,8 @@ import { cleanText } from './cleanText';
 import { groupLines } from './groupLines';
 import { convertLegacyCoptic } from './legacyCoptic';
 import { attachMarks, hasRightToLeftLetter, insertSpaces, sortLeftToRight, splitColumns } from './lineLayout';
-import { restoreLogicalOrder } from './logicalOrder';
+import { orderRightToLeft, restoreLogicalOrder } from './logicalOrder';
+import { LETTER } from './scripts';
 
 export interface TextLine {
   /** From left to right, with marks attached. */
@@ -28,7 +29,8 @@ export function buildLines(glyphs: Glyph[]): TextLine[] {
     .map(attachMarks)
     .map(sortLeftToRight)
     .flatMap(splitColumns)
-    .map((line) => createLine(hasRightToLeftLetter(line) ? repairArabicLine(line) : line));
+    .map((line) => createLine(hasRightToLeftLetter(line) ? repairArabicLine(line) : line))
+    .map(inheritDirection);
 }
 
 export function createLine(glyphs: Glyph[]): TextLine {
@@ -41,6 +43,12 @@ export function createLine(glyphs: Glyph[]): TextLine {
 export function joinLines(lines: TextLine[]): string {
   const text = cleanText(lines.map((line) => line.text).join('\n'));
   return lines.some(({ glyphs }) => hasRightToLeftLetter(glyphs)) ? orientBrackets(text) : text;
+}
+
+/** A line without letters, such as the end of a wrapped verse reference, reads in the direction of the previous one. */
+function inheritDirection(line: TextLine, index: number, lines: TextLine[]): TextLine {
+  if (LETTER.test(line.text) || !hasRightToLeftLetter(lines[index - 1]?.glyphs ?? [])) return line;
+  return { ...line, text: orderRightToLeft(insertSpaces(line.glyphs)).join('') };
 }
 
 function repairArabicLine(line: Glyph[]): Glyph[] {

@@ -15,3 +15,11 @@ it.each([
 it('leaves out a confident line on a page that is mostly noise', () => {
   expect(joinOcrLines([createOcrLine('oll', 0.9), createOcrLine('wvnm iiil nnrn', 0.2)])).toBe('');
 });
+
+it.each([
+  ['a Latin comma', 'رجاء, محبة', 'رجاء، محبة'],
+  ['a guillemet', 'رجاء» محبة', 'رجاء، محبة'],
+  ['a guillemet after a quotation', '«سلام» رجاء» محبة', '«سلام» رجاء، محبة'],
+])('restores an Arabic comma that was read as %s', (_name, line, expected) => {
+  expect(joinOcrLines([createOcrLine(line, 0.9)])).toBe(expected);
+});

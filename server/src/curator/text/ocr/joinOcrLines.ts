@@ -14,7 +14,13 @@ export function joinOcrLines(lines: OcrWord[][]): string {
   if (getMeanConfidence(linesWithWords.flat()) < MIN_PAGE_CONFIDENCE) return '';
 
   const confidentLines = linesWithWords.filter((words) => getMeanConfidence(words) >= MIN_LINE_CONFIDENCE);
-  return cleanText(confidentLines.map((words) => words.map(({ text }) => text).join(' ')).join('\n'));
+  const lineTexts = confidentLines.map((words) => words.map(({ text }) => text).join(' '));
+  return restoreArabicCommas(cleanText(lineTexts.join('\n')));
+}
+
+/** Tesseract reads the Arabic comma as a Latin one or as a closing guillemet. One that ends a quotation is kept. */
+function restoreArabicCommas(text: string): string {
+  return text.replace(/(?<=\p{Script=Arabic}\p{M}* ?)(,|(?<!«[^»]*)»)/gu, '،');
 }
 
 function getMeanConfidence(words: OcrWord[]): number {
