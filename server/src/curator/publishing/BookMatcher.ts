@@ -91,8 +91,8 @@ export class BookMatcher {
   }
 }
 
-function getIdentity({ id, pdfFile, file, title }: SourceBook): Identity {
-  return { id, pdfHash: pdfFile.hash, sourcePath: file, title };
+function getIdentity({ id, pdfFile, file, title, language }: SourceBook): Identity {
+  return { id, pdfHash: pdfFile.hash, sourcePath: file, title, language };
 }
 
 function getPathKey(sourcePath: string): string {
