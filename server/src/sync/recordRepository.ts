@@ -1,10 +1,13 @@
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
-import { runInTransaction, type Database, type QueryExecutor } from '../database/connection';
+/** A pull and an accepted push are one statement each, so a request holds a pooled connection for one round trip. */
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../database/connection';
 import { ApiError } from '../http/errors';
 import type { EncryptedRecord } from './syncContract';
 import type { SyncCursor } from './syncCursor';
 import { MAX_BATCH_RECORD_COUNT, MAX_NAMESPACE_RECORD_COUNT, MAX_PAGE_CIPHERTEXT_LENGTH } from './syncLimits';
-import { syncNamespaces, syncRecords, type SyncNamespace } from './syncTables';
+import { syncNamespaces, type SyncNamespace } from './syncTables';
+
+type NamespaceState = Pick<SyncNamespace, 'generationId' | 'lastSequence' | 'isErased'>;
 
 interface PullRequest {
   tokenHash: string;
@@ -21,92 +24,94 @@ interface RecordPage {
   hasMore: boolean;
 }
 
-export async function pullRecords(database: Database, request: PullRequest): Promise<RecordPage> {
-  const [namespace] = await selectNamespace(database, request.tokenHash);
-  assertNamespaceIsOpen(namespace);
-  const since = request.since ?? { generationId: namespace.generationId, sequence: 0 };
-  assertCursorIsValid(namespace, since);
-  if (since.sequence === namespace.lastSequence) return { records: [], cursor: since, hasMore: false };
+export async function pullRecords(database: Database, { tokenHash, since }: PullRequest): Promise<RecordPage> {
+  const [row] = await database
+    .select({
+      generationId: syncNamespaces.generationId,
+      lastSequence: syncNamespaces.lastSequence,
+      isErased: syncNamespaces.isErased,
+      records: sql<EncryptedRecord[]>`coalesce(page.records, '[]')`,
+      sequence: sql`coalesce(page.sequence, last_sequence)`.mapWith(Number),
+    })
+    .from(syncNamespaces)
+    .crossJoinLateral(sql`(${buildPageQuery(since?.sequence ?? 0)}) AS page`)
+    .where(eq(syncNamespaces.tokenHash, tokenHash));
+  assertNamespaceIsOpen(row);
+  if (since) assertCursorIsValid(row, since);
 
-  const rows = await database
-    .select()
-    .from(syncRecords)
-    .where(and(eq(syncRecords.namespaceId, namespace.id), gt(syncRecords.sequence, since.sequence)))
-    .orderBy(syncRecords.sequence)
-    .limit(MAX_BATCH_RECORD_COUNT);
-  const pageRows = limitPageLength(rows);
-  const sequence = pageRows.at(-1)?.sequence ?? namespace.lastSequence;
-  return {
-    records: pageRows.map(({ id, updatedAt, ciphertext }) => ({ id, updatedAt, ciphertext })),
-    cursor: { ...since, sequence },
-    hasMore: sequence < namespace.lastSequence,
-  };
+  const { generationId, lastSequence, records, sequence } = row;
+  return { records, cursor: { generationId, sequence }, hasMore: sequence < lastSequence };
 }
 
 /** Stores `records` if nothing was written after `since`. Returns the cursor after them. */
-export function pushRecords(database: Database, { tokenHash, since, records }: PushRequest): Promise<SyncCursor> {
-  return runInTransaction(database, async (transaction) => {
-    const [namespace] = await selectNamespace(transaction, tokenHash).for('update');
-    assertNamespaceIsOpen(namespace);
-    assertCursorIsValid(namespace, since);
-    if (since.sequence < namespace.lastSequence) {
-      throw new ApiError(409, 'pull-required', 'Records were written after the cursor in "since"');
-    }
+export async function pushRecords(database: Database, request: PushRequest): Promise<SyncCursor> {
+  const { tokenHash, since, records } = request;
+  const { rowCount } = await database.execute(buildPushStatement(request));
+  if (rowCount === records.length) return { ...since, sequence: since.sequence + records.length };
 
-    const recordCount = namespace.recordCount + (await countNewRecords(transaction, namespace, records));
-    if (recordCount > MAX_NAMESPACE_RECORD_COUNT) {
-      throw new ApiError(413, 'namespace-full', `A namespace holds at most ${MAX_NAMESPACE_RECORD_COUNT} records`);
-    }
-
-    const lastSequence = namespace.lastSequence + records.length;
-    await saveRecords(transaction, namespace, records);
-    await transaction
-      .update(syncNamespaces)
-      .set({ lastSequence, recordCount })
-      .where(eq(syncNamespaces.id, namespace.id));
-    return { ...since, sequence: lastSequence };
-  });
+  const [namespace] = await database.select().from(syncNamespaces).where(eq(syncNamespaces.tokenHash, tokenHash));
+  assertNamespaceIsOpen(namespace);
+  assertCursorIsValid(namespace, since);
+  if (since.sequence < namespace.lastSequence) {
+    throw new ApiError(409, 'pull-required', 'Records were written after the cursor in "since"');
+  }
+  throw new ApiError(413, 'namespace-full', `A namespace holds at most ${MAX_NAMESPACE_RECORD_COUNT} records`);
 }
 
-function selectNamespace(executor: QueryExecutor, tokenHash: string) {
-  return executor.select().from(syncNamespaces).where(eq(syncNamespaces.tokenHash, tokenHash));
+/**
+ * Selects one page of the joined namespace's records as a JSON array, and the sequence of the last. With a constant
+ * LIMIT, the planner would expect a namespace of average size and sort all of a large one for each page.
+ */
+function buildPageQuery(sinceSequence: number): SQL {
+  return sql`
+    SELECT
+      json_agg(json_build_object('id', id, 'updatedAt', updated_at, 'ciphertext', ciphertext) ORDER BY sequence) AS records,
+      max(sequence) AS sequence
+    FROM (
+      SELECT *, sum(octet_length(ciphertext)) OVER (ORDER BY sequence) AS total_length
+      FROM (
+        SELECT * FROM sync_records WHERE namespace_id = sync_namespaces.id AND sequence > ${sinceSequence}
+        ORDER BY sequence LIMIT (SELECT ${MAX_BATCH_RECORD_COUNT}::integer)
+      ) AS next_records
+    ) AS measured_records
+    WHERE total_length <= ${MAX_PAGE_CIPHERTEXT_LENGTH}`;
 }
 
-function assertNamespaceIsOpen(namespace: SyncNamespace | undefined): asserts namespace {
+/**
+ * Inserts every record or none. The UPDATE is a compare-and-swap on the cursor: after waiting for a concurrent writer's
+ * row lock, PostgreSQL evaluates its condition again.
+ */
+function buildPushStatement({ tokenHash, since, records }: PushRequest): SQL {
+  const newRecordCount = sql`${records.length} - (
+    SELECT count(*) FROM sync_records
+    WHERE namespace_id = sync_namespaces.id AND id = ANY (ARRAY(SELECT id FROM batch)))`;
+  const rows = records.map((record, index) => ({ ...record, sequence: since.sequence + index + 1 }));
+
+  return sql`
+    WITH batch AS (
+      SELECT * FROM json_to_recordset(${JSON.stringify(rows)})
+      AS (id text, sequence bigint, "updatedAt" bigint, ciphertext text)
+    ), namespace AS (
+      UPDATE sync_namespaces
+      SET last_sequence = last_sequence + ${records.length}, record_count = record_count + ${newRecordCount}
+      WHERE token_hash = ${tokenHash} AND NOT is_erased
+        AND generation_id::text = ${since.generationId} AND last_sequence = ${since.sequence}
+        AND record_count + ${newRecordCount} <= ${MAX_NAMESPACE_RECORD_COUNT}
+      RETURNING id
+    )
+    INSERT INTO sync_records (namespace_id, id, sequence, updated_at, ciphertext)
+    SELECT namespace.id, batch.id, sequence, "updatedAt", ciphertext FROM namespace, batch
+    ON CONFLICT (namespace_id, id) DO UPDATE
+    SET sequence = excluded.sequence, updated_at = excluded.updated_at, ciphertext = excluded.ciphertext`;
+}
+
+function assertNamespaceIsOpen(namespace: NamespaceState | undefined): asserts namespace {
   if (!namespace) throw new ApiError(412, 'cursor-expired', 'The token has no namespace');
   if (namespace.isErased) throw new ApiError(410, 'namespace-erased', 'The namespace was erased');
 }
 
-function assertCursorIsValid(namespace: SyncNamespace, cursor: SyncCursor): void {
+function assertCursorIsValid(namespace: NamespaceState, cursor: SyncCursor): void {
   if (namespace.generationId !== cursor.generationId || cursor.sequence > namespace.lastSequence) {
     throw new ApiError(412, 'cursor-expired', 'The cursor in "since" is not of this namespace and generation');
   }
-}
-
-function limitPageLength<Row extends EncryptedRecord>(rows: Row[]): Row[] {
-  let totalLength = 0;
-  return rows.filter(({ ciphertext }) => {
-    totalLength += ciphertext.length;
-    return totalLength <= MAX_PAGE_CIPHERTEXT_LENGTH;
-  });
-}
-
-async function countNewRecords(executor: QueryExecutor, namespace: SyncNamespace, records: EncryptedRecord[]) {
-  const ids = records.map(({ id }) => id);
-  const isReplaced = and(eq(syncRecords.namespaceId, namespace.id), inArray(syncRecords.id, ids));
-  return records.length - (await executor.$count(syncRecords, isReplaced));
-}
-
-async function saveRecords(executor: QueryExecutor, { id, lastSequence }: SyncNamespace, records: EncryptedRecord[]) {
-  await executor
-    .insert(syncRecords)
-    .values(records.map((record, index) => ({ ...record, namespaceId: id, sequence: lastSequence + index + 1 })))
-    .onConflictDoUpdate({
-      target: [syncRecords.namespaceId, syncRecords.id],
-      set: {
-        sequence: sql`excluded.sequence`,
-        updatedAt: sql`excluded.updated_at`,
-        ciphertext: sql`excluded.ciphertext`,
-      },
-    });
 }

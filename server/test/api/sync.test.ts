@@ -127,6 +127,28 @@ describe('sync namespaces', () => {
     expect((await createSyncClient(server).pull(firstCursor)).status).toBe(412);
   });
 
+  it.each([
+    ['another generation', () => `${crypto.randomUUID()}.0`],
+    ['a generation that is not a UUID', () => `${'-'.repeat(36)}.0`],
+    ['a sequence that was never issued', (cursor: string) => cursor.replace(/0$/, '1')],
+  ])('stores nothing from a push whose cursor has %s', async (_description, alterCursor) => {
+    const { database, client, firstCursor } = await startSyncServer();
+
+    const response = await client.push(createEncryptedRecords(1), alterCursor(firstCursor));
+
+    expect(response.status).toBe(412);
+    expect(await database.$count(syncRecords)).toBe(0);
+  });
+
+  it("stores nothing from a push with another token's cursor", async () => {
+    const { database, server, firstCursor } = await startSyncServer();
+
+    const response = await createSyncClient(server).push(createEncryptedRecords(1), firstCursor);
+
+    expect(response.status).toBe(412);
+    expect(await database.$count(syncRecords)).toBe(0);
+  });
+
   it('expires every cursor after a restore', async () => {
     const { database, client, firstCursor } = await startSyncServer();
 
