@@ -14,8 +14,8 @@ import { SyncSwitchRow } from './SyncSwitchRow';
 
 export function SyncSettings() {
   const { t } = useTranslation('sync');
-  const { status, lastSyncedAt } = useSyncState();
-  const canErase = isSyncActive(status) || (status === 'off' && lastSyncedAt !== null);
+  const { status, hasEnrolled } = useSyncState();
+  const canErase = isSyncActive(status) || (status === 'off' && hasEnrolled);
 
   return (
     <CardList>

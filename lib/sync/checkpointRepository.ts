@@ -5,7 +5,7 @@ export interface SyncCheckpoint {
   keyId: string | null;
   cursor: string | null;
   lastSyncedAt: number | null;
-  /** When this device learned that the synced data was deleted. */
+  /** When this device learned that the synced data was deleted. `null` again once it has reopened the store. */
   erasedAt: number | null;
 }
 

@@ -15,6 +15,8 @@ import { getRecordKey, RECORD_TYPES, serializeRecord } from './syncRecord';
 
 const book = createBook();
 const START_TIME = 1_800_000_000_000;
+/** From a day behind to a century ahead. */
+const CLOCK_SKEWS_MS = [-86_400_000, -1000, 0, 1, 3_600_000, 36_500 * 86_400_000];
 
 /** Each operation runs on one device. `choice` selects its page, note, fault or backup. */
 const OPERATIONS = {
@@ -45,7 +47,7 @@ const stepArbitrary = fc.record({
   elapsedMs: fc.constantFrom(0, 1, 1000),
 });
 const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 60, size: 'max' });
-const skewsArbitrary = fc.array(fc.constantFrom(-86_400_000, -1000, 0, 1, 3_600_000), { minLength: 3, maxLength: 3 });
+const skewsArbitrary = fc.array(fc.constantFrom(...CLOCK_SKEWS_MS), { minLength: 3, maxLength: 3 });
 
 async function selectNote({ userDatabase }, choice) {
   const notes = await userDatabase.runQuery('SELECT id, text FROM notes WHERE NOT deleted ORDER BY text');

@@ -14,13 +14,12 @@ const MAX_BATCH_JSON_LENGTH = 50_000;
 const MAX_ATTEMPT_COUNT = 5;
 
 /** Starts from the store's first record. The pull then clears the pending mark of each record that the store holds. */
-async function startFullExchange(database: Database, store: SyncStore): Promise<string> {
+async function startFullExchange(database: Database, store: SyncStore): Promise<void> {
   const cursor = await store.open();
   await database.runTransaction([], async (transaction) => {
     await markAllRecordsPending(transaction);
     await updateCheckpoint(transaction, { cursor });
   });
-  return cursor;
 }
 
 /** Merges every page after `since`, and returns the cursor after the last. */
@@ -75,7 +74,7 @@ export async function importRecords(database: Database, store: SyncStore): Promi
 export async function exchangeRecords(database: Database, store: SyncStore): Promise<void> {
   for (let attemptCount = 1; ; attemptCount++) {
     try {
-      const since = (await getCheckpoint(database)).cursor ?? (await startFullExchange(database, store));
+      const { cursor: since } = await getCheckpoint(database);
       const cursor = await pullRecords(database, store, since);
       return await pushRecords(database, store, cursor);
     } catch (error) {

@@ -4,12 +4,32 @@ import { getCheckpoint, updateCheckpoint } from './checkpointRepository';
 import { exchangeRecords } from './exchangeRecords';
 import { endEnrollmentAfterErase, readEnrolledKey } from './syncEnrollment';
 import type { SyncStatus } from './syncStatus';
-import { isRefusal, type SyncStoreFactory } from './syncStore';
+import { isRefusal, type SyncStore, type SyncStoreFactory } from './syncStore';
 
 type RunServices = Pick<CoreServices, 'cloudAccount' | 'getRandomBytes' | 'network' | 'settings' | 'userDatabase'>;
 
+interface RunOptions {
+  connectStore: SyncStoreFactory;
+  /** Whether the reader turned sync on immediately before this run. */
+  isNewEnrollment: boolean;
+}
+
+/**
+ * Reopens an erased store only if the reader is known to have turned sync on after the erase. An enrollment that had to
+ * wait for the network or the account may be older than an erase on another device.
+ */
+async function openStoreIfPermitted({ userDatabase }: RunServices, store: SyncStore, isNewEnrollment: boolean) {
+  const { erasedAt } = await getCheckpoint(userDatabase);
+  if (!isNewEnrollment && erasedAt === null) return;
+  await store.open();
+  await updateCheckpoint(userDatabase, { erasedAt: null });
+}
+
 /** Syncs once if the account, the setting, the key and the network allow it. Rejects if a retry could succeed. */
-export async function runSync(services: RunServices, connectStore: SyncStoreFactory): Promise<SyncStatus> {
+export async function runSync(
+  services: RunServices,
+  { connectStore, isNewEnrollment }: RunOptions,
+): Promise<SyncStatus> {
   const { cloudAccount, network, settings, userDatabase } = services;
   if (!(await cloudAccount.isAvailable())) return settings.getState().syncEnabled ? 'signedOut' : 'noAccount';
   if (!settings.getState().syncEnabled) return (await getCheckpoint(userDatabase)).erasedAt === null ? 'off' : 'erased';
@@ -18,8 +38,10 @@ export async function runSync(services: RunServices, connectStore: SyncStoreFact
   if ('problem' in enrollment) return enrollment.problem;
   if (!network.getState().isConnected) return 'offline';
 
+  const store = connectStore(enrollment.syncKey);
   try {
-    await exchangeRecords(userDatabase, connectStore(enrollment.syncKey));
+    await openStoreIfPermitted(services, store, isNewEnrollment);
+    await exchangeRecords(userDatabase, store);
   } catch (error) {
     if (isRefusal(error, 'namespace-full')) return 'full';
     if (!isRefusal(error, 'namespace-erased')) throw error;

@@ -3,6 +3,7 @@ import type { CoreServices } from '@/lib/coreServices';
 
 import { getCheckpoint, updateCheckpoint } from './checkpointRepository';
 import { importRecords } from './exchangeRecords';
+import { markAllRecordsPending } from './recordRepository';
 import { getKeyId, readSyncKey, SYNC_KEY_BYTES, writeSyncKey } from './syncKey';
 import type { KeyProblem } from './syncStatus';
 import type { SyncStoreFactory } from './syncStore';
@@ -26,7 +27,11 @@ export async function requireEnrolledKey(services: EnrollmentServices): Promise<
 }
 
 async function enrollWithKeyId({ userDatabase, settings }: EnrollmentServices, keyId: string): Promise<void> {
-  await updateCheckpoint(userDatabase, { keyId, cursor: null, erasedAt: null });
+  await userDatabase.runTransaction([], async (transaction) => {
+    if ((await getCheckpoint(transaction)).keyId === keyId) return;
+    await markAllRecordsPending(transaction);
+    await updateCheckpoint(transaction, { keyId, cursor: null, lastSyncedAt: null, erasedAt: null });
+  });
   await settings.updateSettings({ syncEnabled: true });
 }
 

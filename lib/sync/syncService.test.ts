@@ -3,6 +3,7 @@ import { createTestServices } from '@/test/fakes/platform';
 import { createFakeSyncServer, createRefusalResponse } from '@/test/fakes/syncServer';
 import { waitUntil } from '@/test/support/waitUntil';
 
+import { getCheckpoint } from './checkpointRepository';
 import { parseLinkCode } from './linkCode';
 import { startSyncService } from './syncService';
 
@@ -65,6 +66,11 @@ describe('while sync is on', () => {
     const tablet = await launchDevice({ cloudAccount: phone.cloudAccount });
     await tablet.sync.enableSync();
     return tablet;
+  }
+
+  async function enableSyncOffline(device) {
+    device.network.setState({ isConnected: false });
+    await device.sync.enableSync();
   }
 
   it('shares records with a device on the same account', async () => {
@@ -162,7 +168,7 @@ describe('while sync is on', () => {
     const { sync } = await launchDevice(phone);
     await sync.syncNow();
 
-    expect(sync.state.getState()).toEqual({ status: 'failed', lastSyncedAt });
+    expect(sync.state.getState()).toEqual({ status: 'failed', lastSyncedAt, hasEnrolled: true });
   });
 
   it('turns off without waiting for a request, and keeps the local data', async () => {
@@ -196,6 +202,68 @@ describe('while sync is on', () => {
 
     expect(await phone.sync.enableSync()).toBe('synced');
     expect(server.countRecords()).toBe(1);
+  });
+
+  it('uploads nothing from a device that was turned on offline before an erase', async () => {
+    const tablet = await launchDevice({ cloudAccount: phone.cloudAccount });
+    await setFavorite(tablet.userDatabase, 'synaxarium', true);
+    await enableSyncOffline(tablet);
+    await phone.sync.eraseSyncedData();
+
+    tablet.network.setState({ isConnected: true });
+
+    expect(await tablet.sync.syncNow()).toBe('erased');
+    expect(server.countRecords()).toBe(0);
+  });
+
+  it('uploads on reconnect when it is turned on offline after an erase', async () => {
+    await phone.sync.eraseSyncedData();
+    await enableSyncOffline(phone);
+
+    phone.network.setState({ isConnected: true });
+
+    expect(await phone.sync.syncNow()).toBe('synced');
+    expect(server.countRecords()).toBe(1);
+  });
+
+  it('can be turned on after an erase by a device that has never synced', async () => {
+    await phone.sync.eraseSyncedData();
+
+    const tablet = await enableSecondDevice();
+
+    expect(tablet.sync.state.getState().status).toBe('synced');
+  });
+
+  it('turns off after a second erase', async () => {
+    await phone.sync.eraseSyncedData();
+    await phone.sync.enableSync();
+    const tablet = await enableSecondDevice();
+
+    await tablet.sync.eraseSyncedData();
+
+    expect(await phone.sync.syncNow()).toBe('erased');
+  });
+
+  it('resumes from its cursor when it is turned off and on', async () => {
+    const { cursor } = await getCheckpoint(phone.userDatabase);
+    await phone.sync.disableSync();
+
+    await phone.sync.enableSync();
+
+    expect(server.handleSyncRequest.mock.lastCall[0]).toContain(`since=${cursor}`);
+  });
+
+  it("loses no record when two devices enter each other's code", async () => {
+    const tablet = await launchDevice();
+    await setFavorite(tablet.userDatabase, 'synaxarium', true);
+    await tablet.sync.enableSync();
+    const [phoneCode, tabletCode] = await Promise.all([phone.sync.getLinkCode(), tablet.sync.getLinkCode()]);
+
+    await tablet.sync.linkDevice(parseLinkCode(phoneCode).syncKey);
+    await phone.sync.linkDevice(parseLinkCode(tabletCode).syncKey);
+
+    expect(await listFavorites(phone)).toEqual(['agpeya', 'synaxarium']);
+    expect(await listFavorites(tablet)).toEqual(['agpeya', 'synaxarium']);
   });
 
   it('stays on when an erase fails', async () => {

@@ -41,11 +41,12 @@ export interface SyncService {
 export function startSyncService(services: CoreServices): SyncService {
   const { logger, settings, userDatabase } = services;
   const initialStatus = settings.getState().syncEnabled ? 'syncing' : 'off';
-  const state = createStore<SyncState>(() => ({ status: initialStatus, lastSyncedAt: null }));
+  const state = createStore<SyncState>(() => ({ status: initialStatus, lastSyncedAt: null, hasEnrolled: false }));
   const scheduler = startSyncScheduler(services, () => void syncNow());
   const mutex = new Mutex();
   let requestController = new AbortController();
   let queuedSync: Promise<SyncStatus> | null = null;
+  let hasNewEnrollment = false;
   let isStopped = false;
 
   /** Runs `operation` after those before it, with a controller that aborts its requests. */
@@ -60,18 +61,24 @@ export function startSyncService(services: CoreServices): SyncService {
     return createServerSyncStore(services, syncKey, requestController.signal);
   }
 
-  async function loadLastSyncTime(): Promise<void> {
-    state.setState({ lastSyncedAt: (await getCheckpoint(userDatabase)).lastSyncedAt });
+  async function loadCheckpoint(): Promise<void> {
+    const { keyId, lastSyncedAt } = await getCheckpoint(userDatabase);
+    state.setState({ lastSyncedAt, hasEnrolled: keyId !== null });
   }
 
   async function syncAndUpdateState(): Promise<void> {
+    const isNewEnrollment = hasNewEnrollment;
+    hasNewEnrollment = false;
     try {
-      await loadLastSyncTime();
-      const status = await runSync(services, (syncKey) => {
-        state.setState({ status: 'syncing' });
-        return connectStore(syncKey);
+      await loadCheckpoint();
+      const status = await runSync(services, {
+        isNewEnrollment,
+        connectStore(syncKey) {
+          state.setState({ status: 'syncing' });
+          return connectStore(syncKey);
+        },
       });
-      await loadLastSyncTime();
+      await loadCheckpoint();
       state.setState({ status });
       scheduler.resetBackoff();
     } catch (error) {
@@ -103,15 +110,22 @@ export function startSyncService(services: CoreServices): SyncService {
     return status;
   }
 
+  function runEnrollment(enroll: () => Promise<void>): Promise<SyncStatus> {
+    return runCommand(async () => {
+      await enroll();
+      hasNewEnrollment = true;
+    });
+  }
+
   void syncNow();
 
   return {
     state,
     syncNow,
-    enableSync: () => runCommand(() => enrollDevice(services)),
+    enableSync: () => runEnrollment(() => enrollDevice(services)),
     disableSync: () => runCommand(() => settings.updateSettings({ syncEnabled: false })),
-    acceptAccountKey: () => runCommand(() => enrollWithAccountKey(services)),
-    linkDevice: (syncKey) => runCommand(() => enrollWithLinkedKey(services, syncKey, connectStore)),
+    acceptAccountKey: () => runEnrollment(() => enrollWithAccountKey(services)),
+    linkDevice: (syncKey) => runEnrollment(() => enrollWithLinkedKey(services, syncKey, connectStore)),
     eraseSyncedData: () =>
       runCommand(async () => {
         await connectStore(await requireEnrolledKey(services)).erase();

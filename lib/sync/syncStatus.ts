@@ -9,8 +9,10 @@ export type SyncStatus = (typeof DISABLED_STATUSES | typeof ACTIVE_STATUSES)[num
 
 export interface SyncState {
   status: SyncStatus;
-  /** `null` if this device has never synced, or the synced data has been deleted since. */
+  /** `null` if this device has never synced with its key, or the synced data has been deleted since. */
   lastSyncedAt: number | null;
+  /** Whether sync has ever been on, in which case the server may hold this device's records. */
+  hasEnrolled: boolean;
 }
 
 export function isSyncEnabled(status: SyncStatus): boolean {

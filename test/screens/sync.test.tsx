@@ -112,6 +112,17 @@ describe('Settings', () => {
     expect(await screen.findByRole('switch', { name: /^Synced data was deleted/ })).not.toBeChecked();
   });
 
+  it('offers to delete a first upload that was interrupted by turning sync off', async () => {
+    server.handleSyncRequest.mockReturnValueOnce(new Promise(() => undefined));
+    await renderScreen('/settings');
+    fireEvent.press(getSyncSwitch());
+
+    fireEvent.press(await screen.findByRole('switch', { name: 'Syncing…' }));
+
+    await screen.findByRole('switch', { name: 'Cloud sync', checked: false });
+    expect(screen.getByRole('button', { name: 'Delete synced data' })).toBeVisible();
+  });
+
   it('says when the synced data could not be deleted', async () => {
     await renderSyncedSettings();
     server.handleSyncRequest.mockRejectedValueOnce(new TypeError('Connection refused'));

@@ -2,7 +2,7 @@
 export const SYNC_MIGRATION = `
   CREATE TABLE syncCheckpoint (
     keyId TEXT, -- identifies the key that the reader agreed to sync with; NULL until sync is first turned on
-    cursor TEXT, -- NULL from turning sync on until the store has been opened
+    cursor TEXT, -- NULL until the first pull with that key
     lastSyncedAt INTEGER,
     erasedAt INTEGER
   );
