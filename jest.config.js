@@ -22,8 +22,6 @@ function createPlatformProject(displayName, { watchPlugins: _watchPlugins, ...pr
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       ...sharedOptions.moduleNameMapper,
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
