@@ -17,8 +17,8 @@ interface SearchRevision {
 
 /** Returns a revision that changes as books become searchable, to repeat the search for `query`. */
 export function useSearchRevision(query: string): SearchRevision {
-  const indexedBookCount = useIndexingStatus((status) => status.indexedBooksById.size);
-  const [latestRevision] = useDebounce(indexedBookCount, REFRESH_INTERVAL_MS, {
+  const indexRevision = useIndexingStatus((status) => status.revision);
+  const [latestRevision] = useDebounce(indexRevision, REFRESH_INTERVAL_MS, {
     leading: true,
     maxWait: REFRESH_INTERVAL_MS,
   });

@@ -26,6 +26,17 @@ it('follows a new version', async () => {
   expect(await harness.listHits('grace')).toEqual(['book:2']);
 });
 
+it('raises the revision for a new version, although the number of books is unchanged', async () => {
+  const { revision } = harness.getStatus();
+  harness.server.publishBook(SECOND_EDITION);
+
+  await harness.refreshCatalog();
+  await harness.waitForHit('preface');
+  await harness.waitForPhase('idle');
+
+  expect(harness.getStatus().revision).toBeGreaterThan(revision);
+});
+
 it('follows a new textPath of the installed version', async () => {
   await installPublishedBook();
   harness.server.publishBook(CORRECTED_TEXT);

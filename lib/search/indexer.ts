@@ -21,7 +21,7 @@ export type IndexerServices = Pick<
   'libraryDatabase' | 'userDatabase' | 'searchDatabase' | 'httpClient' | 'fileStore' | 'logger'
 >;
 
-type ExternalConditions = Omit<IndexingConditions, 'isServerUnreachable' | 'indexByteCount' | 'freeByteCount'>;
+type ExternalConditions = Omit<IndexingConditions, 'hasRepeatedErrors' | 'indexByteCount' | 'freeByteCount'>;
 
 /**
  * Reconciles the index with the library. There is no stored queue: each update derives the work from the databases,
@@ -106,7 +106,7 @@ export class Indexer {
     const conditions = {
       indexByteCount: await getIndexByteCount(searchDatabase),
       freeByteCount: await fileStore.getFreeByteCount(),
-      isServerUnreachable: this.jobs.isServerUnreachable(),
+      hasRepeatedErrors: this.jobs.hasRepeatedErrors(),
       ...this.getConditions(),
     };
     const pendingTargets = changes.pendingTargets.filter(({ book }) => !this.jobs.failedBookIds.has(book.id));
@@ -114,12 +114,15 @@ export class Indexer {
     this.jobs.scheduleJobs(queue.map(({ book }) => book));
 
     const nextTarget = queue[0] ?? pendingTargets[0];
+    const { revision, indexedBooksById } = this.status.getState();
+    const hasNewBook = [...changes.indexedBooksById.keys()].some((bookId) => !indexedBooksById.has(bookId));
     this.status.setState({
       phase: nextTarget ? (getStopReason(nextTarget, conditions) ?? 'indexing') : 'idle',
       bookCount: targets.length,
       pendingBookCount: pendingTargets.length,
       pendingCost: estimateIndexingCost(pendingTargets.map(({ book }) => book)),
       indexedBooksById: changes.indexedBooksById,
+      revision: hasNewBook ? revision + 1 : revision,
       failedBookIds: new Set(this.jobs.failedBookIds),
       indexByteCount: conditions.indexByteCount,
     });

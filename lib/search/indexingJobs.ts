@@ -6,7 +6,7 @@ import { writeBookIndex } from './writeBookIndex';
 
 const MAX_CONCURRENT_JOBS = 2;
 
-/** After this many connection or server errors in a row, the rest of the library is not requested. */
+/** After this many connection, server or write errors in a row, the rest of the library is not requested. */
 export const MAX_CONSECUTIVE_ERRORS = 5;
 
 interface Job {
@@ -27,7 +27,7 @@ export class IndexingJobs {
     private readonly onJobEnd: () => void,
   ) {}
 
-  isServerUnreachable(): boolean {
+  hasRepeatedErrors(): boolean {
     return this.consecutiveErrorCount >= MAX_CONSECUTIVE_ERRORS;
   }
 

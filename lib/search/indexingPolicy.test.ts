@@ -8,7 +8,8 @@ const WIFI_CONDITIONS = { isConnected: true, indexByteCount: 500e6, freeByteCoun
 it.each([
   [{}, null, null],
   [{ isConnected: false }, 'offline', 'offline'],
-  [{ isServerUnreachable: true }, 'unreachable', 'unreachable'],
+  [{ hasRepeatedErrors: true }, 'unreachable', 'unreachable'],
+  [{ hasRepeatedErrors: true, freeByteCount: 0 }, 'storageFull', 'storageFull'],
   [{ indexingPaused: true }, 'paused', null],
   [{ isTransferring: true }, 'downloading', null],
   [{ isCellular: true }, 'cellular', null],

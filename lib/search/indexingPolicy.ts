@@ -27,7 +27,8 @@ export type StopReason = IndexingLimit | 'offline' | 'unreachable' | 'paused' | 
 
 export interface IndexingConditions
   extends NetworkState, Pick<Settings, 'wifiOnly' | 'indexingPaused' | 'largeIndexAllowed'> {
-  isServerUnreachable: boolean;
+  /** True after a series of connection, server or write errors. */
+  hasRepeatedErrors: boolean;
   /** True while a PDF is being downloaded. */
   isTransferring: boolean;
   indexByteCount: number;
@@ -41,14 +42,15 @@ export interface IndexingConditions
 export function getStopReason(target: IndexTarget, conditions: IndexingConditions): StopReason | null {
   const { indexByteCount, freeByteCount, liftedLimits } = conditions;
   const needsCellularConsent = conditions.isCellular && !liftedLimits.has('cellular');
+  const isStorageFull = freeByteCount < STORAGE_MARGIN_BYTES;
 
   if (!conditions.isConnected) return 'offline';
   if (target.book.id === conditions.requestedBookId) return null;
-  if (conditions.isServerUnreachable) return 'unreachable';
+  if (conditions.hasRepeatedErrors) return isStorageFull ? 'storageFull' : 'unreachable';
   if (target.isDownloaded) return conditions.wifiOnly && needsCellularConsent ? 'cellular' : null;
 
   if (conditions.indexingPaused) return 'paused';
-  if (freeByteCount < STORAGE_MARGIN_BYTES) return 'storageFull';
+  if (isStorageFull) return 'storageFull';
   if (needsCellularConsent) return 'cellular';
   if (indexByteCount > INDEX_SIZE_LIMIT_BYTES && !conditions.largeIndexAllowed) return 'indexSize';
   if (freeByteCount < LOW_STORAGE_BYTES && !liftedLimits.has('lowStorage')) return 'lowStorage';

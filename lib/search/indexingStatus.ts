@@ -11,6 +11,8 @@ export interface IndexingStatus {
   pendingBookCount: number;
   pendingCost: IndexingCost;
   indexedBooksById: ReadonlyMap<string, Book>;
+  /** Increases whenever a book becomes searchable, also in a new edition. */
+  revision: number;
   failedBookIds: ReadonlySet<string>;
   indexByteCount: number;
 }
@@ -21,6 +23,7 @@ export const INITIAL_INDEXING_STATUS: IndexingStatus = {
   pendingBookCount: 0,
   pendingCost: { downloadByteCount: 0, storageByteCount: 0 },
   indexedBooksById: new Map(),
+  revision: 0,
   failedBookIds: new Set(),
   indexByteCount: 0,
 };

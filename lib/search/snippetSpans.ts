@@ -2,7 +2,7 @@ import { splitScriptRuns, type ScriptRun } from '@/lib/i18n/scripts';
 
 import type { Snippet } from './createSnippet';
 
-export interface SnippetSpan extends ScriptRun {
+interface SnippetSpan extends ScriptRun {
   isHighlighted: boolean;
 }
 
