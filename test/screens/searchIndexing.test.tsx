@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { openNodeDatabase } from '@/dev/node/database';
+import { listBookFiles } from '@/lib/downloads/bookFileRepository';
 import { MILLISECONDS_PER_DAY } from '@/lib/units';
 import { PDF_VIEWER_TEST_ID } from '@/test/fakes/pdfViewer';
 import { createTestPlatform } from '@/test/fakes/platform';
@@ -19,8 +21,26 @@ beforeEach(async () => {
 
 afterEach(() => server.close());
 
-const renderPath = (path) => renderApp({ path, serverUrl: server.url, network });
+const renderPath = (path, overrides) => renderApp({ path, serverUrl: server.url, network, ...overrides });
 const setTextFault = (type) => server.setFault({ type }, { pathPattern: server.books[0].textPath });
+
+function refreshStaleCatalog() {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + MILLISECONDS_PER_DAY);
+  network.setState({ isConnected: true });
+  clock.mockRestore();
+}
+
+/** Opens in-memory databases that report a file size of `byteCount`. */
+function createSizedDatabaseOpener(byteCount) {
+  return async () => {
+    const { runScript, runQuery } = openNodeDatabase();
+    return {
+      runScript,
+      runQuery: async (sql, parameters) =>
+        sql.includes('pragma_page_count') ? [{ byteCount }] : runQuery(sql, parameters),
+    };
+  };
+}
 
 describe('Search tab', () => {
   it('shows the progress of indexing', async () => {
@@ -63,6 +83,61 @@ describe('Search tab', () => {
     expect(await screen.findByText('Page 2')).toBeVisible();
   });
 
+  it('stops above 500 MB of index and gives the size of the rest', async () => {
+    await renderPath('/search', { openDatabase: createSizedDatabaseOpener(501e6) });
+
+    expect(await screen.findByText('The search index has reached 500 MB')).toBeVisible();
+    expect(screen.getByText('3 more books need about 27 MB of storage.')).toBeVisible();
+  });
+
+  it('indexes beyond 500 MB after Continue', async () => {
+    await renderPath('/search', { openDatabase: createSizedDatabaseOpener(501e6) });
+    await typeQuery('humility');
+
+    await pressControl('button', 'Continue');
+
+    expect(await screen.findByText('Page 2')).toBeVisible();
+  });
+
+  it('stops on a full disk and continues on return to the foreground with free space', async () => {
+    const { fileStore, lifecycle } = createTestPlatform();
+    fileStore.setFreeByteCount(0);
+    await renderPath('/search', { fileStore, lifecycle });
+    await screen.findByText('Free up storage to index more books');
+
+    fileStore.setFreeByteCount(1e9);
+    lifecycle.setState({ isForeground: true });
+    await typeQuery('humility');
+
+    expect(await screen.findByText('Page 2')).toBeVisible();
+  });
+
+  it('says that the server is unreachable and continues on Retry', async () => {
+    for (const id of 'abcde') server.publishBook({ id });
+    server.setFault({ type: 'unavailable' }, { pathPattern: 'text.json' });
+    await renderPath('/search');
+    await screen.findByText("The library can't be reached");
+    server.clearFaults();
+
+    await pressControl('button', 'Retry');
+    await typeQuery('humility');
+
+    expect(await screen.findByText('Page 2')).toBeVisible();
+  });
+
+  it('offers the hits of a new edition that replaced those being read', async () => {
+    await renderPath('/search');
+    await typeQuery('es');
+    await screen.findByRole('button', { name: /Sayings/ });
+    await pressControl('button', 'Show the first 20');
+    server.publishBook({ id: 'sayings', title: 'Sayings', fileSize: 2000, pageTexts: ['Desert', 'Stillness'] });
+
+    refreshStaleCatalog();
+    await pressControl('button', 'Update results');
+
+    expect(await screen.findByText(/^Showing 22 of 27/)).toBeVisible();
+  });
+
   it('counts a failed book and indexes it on Retry', async () => {
     setTextFault('notFound');
     await renderPath('/search');
@@ -88,14 +163,11 @@ describe('Search tab', () => {
 
 describe('Reader', () => {
   async function openBookSearch(bookId) {
-    await renderPath(`/reader/${bookId}`);
+    const platform = await renderPath(`/reader/${bookId}`);
+    const libraryDatabase = await platform.openDatabase('library');
+    // The end of a transfer retries failed books, which would race with a test's own steps.
+    await waitUntil(async () => (await listBookFiles(libraryDatabase))[0]?.status === 'done');
     await pressControl('button', 'Search in this book');
-  }
-
-  function refreshStaleCatalog() {
-    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + MILLISECONDS_PER_DAY);
-    network.setState({ isConnected: true });
-    clock.mockRestore();
   }
 
   it('indexes its book on mobile data and jumps to a hit', async () => {

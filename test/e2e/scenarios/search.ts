@@ -56,14 +56,22 @@ export const followIndexing: Scenario = async ({ device, page, faultServer, t, i
   }
   const pressButton = (name: string) => getButton(page, name).click();
   const { textPath } = faultServer.publishBook({ id: 'synaxarium', pageTexts: ['Martyrs'], textFileSize: 42_000_000 });
-  faultServer.setFault({ type: 'stall' }, { pathPattern: textPath });
+  for (const id of 'abcde') faultServer.publishBook({ id });
+  faultServer.setFault({ type: 'unavailable' }, { pathPattern: 'text.json' });
 
-  await device.launchApp({ path: '/search', serverUrl: faultServer.url, connection: 'cellular', freeMegabytes: 400 });
+  await device.launchApp({ path: '/search', serverUrl: faultServer.url, freeMegabytes: 10 });
+  await inspectNotice('storage-full', t('search:indexing.storageFull'));
+  await device.updateDevice({ connection: 'cellular', freeMegabytes: 400 });
   await inspectNotice('mobile-data', t('search:indexing.limits.cellular'));
   await device.updateDevice({ connection: 'wifi' });
   await inspectNotice('low-storage', t('search:indexing.limits.lowStorage'));
   await pressButton(t('search:indexing.continue'));
-  await inspectNotice('indexing', t('search:indexing.progress', { position: 3, count: 3 }));
+  await inspectNotice('unreachable', t('search:indexing.unreachable'));
+
+  faultServer.clearFaults();
+  faultServer.setFault({ type: 'stall' }, { pathPattern: textPath });
+  await pressButton(t('common:actions.retry'));
+  await inspectNotice('indexing', t('search:indexing.progress', { position: 8, count: 8 }));
   await pressButton(t('search:indexing.pause'));
   await inspectNotice('paused', t('search:indexing.paused'));
 
