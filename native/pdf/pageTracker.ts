@@ -63,6 +63,7 @@ export function createPageTracker({ initialPage, isMirrored }: PageTrackerOption
     resolvePageEvent(nativePage) {
       if (pageCount === 0) return null;
       const page = convertPage(nativePage);
+      // An internal link has no event of its own. One that lands beside `currentPage` looks like a swipe.
       const isLinkTarget = isAfterTap && Math.abs(page - currentPage) > 1;
       isAfterTap = false;
 

@@ -150,6 +150,16 @@ describe('links', () => {
   });
 });
 
+it('keeps a new note on its page when a scroll ends behind the editor', async () => {
+  await renderReader({ page: 37 });
+  await pressButton('Add note');
+
+  fireEvent(getViewer(), 'pageChange', 38);
+
+  expect(getViewer()).toHaveProp('page', 38);
+  expect(screen.getByLabelText('Note on page 37')).toBeVisible();
+});
+
 it("shows that a file can't be opened when the viewer rejects it", async () => {
   await renderReader();
 
