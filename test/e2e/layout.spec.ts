@@ -17,3 +17,20 @@ for (const { language, fontScale } of VARIANTS) {
     });
   });
 }
+
+const DEFECTS = [
+  { problem: 'raw key', text: 'actions.retry', style: '' },
+  { problem: 'overflow', text: 'Wiederholen', style: 'margin-left: 380px' },
+  { problem: 'broken word', text: 'Wiederholen', style: 'width: 40px; overflow-wrap: break-word' },
+  { problem: 'clipped', text: 'Wiederholen', style: 'width: 40px; overflow: hidden' },
+];
+
+for (const { problem, text, style } of DEFECTS) {
+  test(`the layout check detects ${problem}`, async ({ page }) => {
+    await page.setContent(`<main id="root"><div dir="auto" style="line-height: 20px; ${style}">${text}</div></main>`);
+
+    const problems = await findLayoutProblems(page, [{ key: 'common:actions.retry', text: 'Wiederholen' }]);
+
+    expect(problems).toEqual([`${problem}: ${text}`]);
+  });
+}
