@@ -6,8 +6,7 @@ const TIMEOUT_MS = 120_000;
 export default defineConfig({
   test: {
     include: ['{src,test}/**/*.test.ts'],
-    // Worker threads load their source without Vitest.
-    execArgv: ['--import', new URL('scripts/registerTsx.js', import.meta.url).href],
+    execArgv: ['--import', new URL('test/support/registerTsxInThreads.js', import.meta.url).href],
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
   },

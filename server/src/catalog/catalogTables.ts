@@ -30,7 +30,7 @@ export const books = pgTable('books', {
   pageDirectionOverride: text('page_direction_override', { enum: PAGE_DIRECTIONS }),
 
   // Derived from the PDF.
-  /** Hash of every input that the columns below depend on. While it is unchanged, the PDF is not processed again. */
+  /** The OCR mode and a hash of the other inputs of the columns below. The PDF is processed again if it changes. */
   processingKey: text('processing_key').notNull(),
   pdfHash: text('pdf_hash').notNull(),
   fileSize: integer('file_size').notNull(),

@@ -78,6 +78,15 @@ describe('book identity', () => {
     expect(await curator.getOnlyBook()).toMatchObject({ title: 'The Agpeya', version: 1 });
   });
 
+  it('survives a changed PDF and file name under a serial number', async () => {
+    const curator = await createTestCurator({ 'revised.pdf': REVISED_PDF });
+    await curator.publishLines([`${HEADER},id`, `${AGPEYA_ROW},1`]);
+
+    await curator.publishLines([`${HEADER},id`, 'revised.pdf,The Agpeya,Traditional,en,Prayer,1']);
+
+    expect(await curator.getOnlyBook()).toMatchObject({ id: '1', version: 2 });
+  });
+
   it('is not passed on to a translation with the same title and file name in another directory', async () => {
     const { curator, original } = await publishAgpeya();
     await curator.writeSourceFiles({

@@ -8,6 +8,7 @@ import { hashContent } from '../../src/files/contentHash';
 import { FileStorage } from '../../src/files/FileStorage';
 import { createPdf } from '../createPdf';
 import { AGPEYA_PDF, AGPEYA_ROW, createTestCurator, HEADER, PSALMS_ROW } from '../support/createTestCurator';
+import { scanPage } from '../support/testPdfs';
 import { startTestServer } from '../support/testResources';
 
 async function publishAndServe() {
@@ -137,6 +138,19 @@ describe('a repeated run', () => {
     const { books } = await curator.publishLines([HEADER, AGPEYA_ROW], { ocrMode: 'off' });
 
     expect(books).toMatchObject([{ action: 'unchanged' }]);
+  });
+
+  it('keeps OCR for a PDF that has had it when a run without OCR must process it again', async () => {
+    const curator = await createTestCurator({
+      'agpeya.pdf': await createPdf({ pages: [await scanPage('The first hour')] }),
+    });
+    await curator.publishLines([HEADER, AGPEYA_ROW], { ocrMode: 'auto' });
+
+    const { books } = await curator.publishLines([`${HEADER},allowTextExtraction`, `${AGPEYA_ROW},yes`], {
+      ocrMode: 'off',
+    });
+
+    expect(books).toMatchObject([{ action: 'updated', textStatus: 'searchable' }]);
   });
 
   it('writes a stored file again if it is missing', async () => {

@@ -16,6 +16,7 @@ export interface BookPlan {
   action: 'added' | 'updated' | 'unchanged';
   source: SourceBook;
   existingBook?: BookRecord;
+  ocrMode: OcrMode;
   metadata: BookMetadata;
   changedFields: (keyof BookMetadata)[];
   /** Absent if the PDF has to be processed. */
@@ -32,22 +33,21 @@ interface PlanOptions {
 /** Compares a row with the book that it matches. */
 export function planBook(match: BookMatch, options: PlanOptions): BookPlan {
   const { source, existingBook } = match;
-  const reusableContent = findReusableContent(match, options);
-  const processingKey = reusableContent?.processingKey ?? getProcessingKey(source, options.ocrMode);
-  const metadata = createMetadata(match, processingKey, options.startedAt);
-  if (!existingBook) return { action: 'added', source, metadata, changedFields: [] };
+  const ocrMode = wasProcessedWithOcr(match) ? 'auto' : options.ocrMode;
+  const metadata = createMetadata(match, getProcessingKey(source, ocrMode), options.startedAt);
+  if (!existingBook) return { action: 'added', source, ocrMode, metadata, changedFields: [] };
 
   const fields = Object.keys(metadata) as (keyof BookMetadata)[];
   const changedFields = fields.filter((field) => !isDeepStrictEqual(metadata[field], existingBook[field]));
-  const action = reusableContent && changedFields.length === 0 ? 'unchanged' : 'updated';
-  return { action, source, existingBook, metadata, changedFields, reusableContent };
+  const isReusable = !changedFields.includes('processingKey') && isContentStored(options.storage, existingBook);
+  const reusableContent = isReusable ? existingBook : undefined;
+  const action = isReusable && changedFields.length === 0 ? 'unchanged' : 'updated';
+  return { action, source, existingBook, ocrMode, metadata, changedFields, reusableContent };
 }
 
-/** Content made with OCR also serves a run without it, so that one quick run does not discard hours of OCR. */
-function findReusableContent({ source, existingBook }: BookMatch, options: PlanOptions): BookRecord | undefined {
-  if (!existingBook || !isContentStored(options.storage, existingBook)) return undefined;
-  const acceptedKeys = [getProcessingKey(source, options.ocrMode), getProcessingKey(source, 'auto')];
-  return acceptedKeys.includes(existingBook.processingKey) ? existingBook : undefined;
+/** A PDF that has had OCR keeps it, so that one quick run does not discard hours of recognized text. */
+function wasProcessedWithOcr({ source, existingBook }: BookMatch): boolean {
+  return existingBook?.pdfHash === source.pdfFile.hash && existingBook.processingKey.startsWith('auto:');
 }
 
 function createMetadata({ id, source, existingBook }: BookMatch, processingKey: string, startedAt: Date): BookMetadata {
@@ -68,6 +68,6 @@ function createMetadata({ id, source, existingBook }: BookMatch, processingKey: 
 }
 
 function getProcessingKey({ pdfFile, coverFile, language, allowTextExtraction }: SourceBook, ocrMode: OcrMode): string {
-  const inputs = [EXTRACTOR_VERSION, pdfFile.hash, coverFile?.hash, language, allowTextExtraction, ocrMode];
-  return hashContent(JSON.stringify(inputs));
+  const inputs = [EXTRACTOR_VERSION, pdfFile.hash, coverFile?.hash, language, allowTextExtraction];
+  return `${ocrMode}:${hashContent(JSON.stringify(inputs))}`;
 }

@@ -62,7 +62,7 @@ async function importContent(plan: CheckedPlan, options: PublishOptions, tracker
     coverImagePath: source.coverFile?.path,
     language: source.language,
     allowTextExtraction: source.allowTextExtraction,
-    ocrMode: options.ocrMode,
+    ocrMode: plan.ocrMode,
     storageDirectory: options.storage.directory,
   };
   try {
