@@ -14,11 +14,10 @@ export const ANDROID_PERMISSIONS = [
   'android.permission.FOREGROUND_SERVICE_DATA_SYNC',
   'android.permission.INTERNET',
   'android.permission.POST_NOTIFICATIONS',
-  'android.permission.VIBRATE',
   'android.permission.WAKE_LOCK',
 ];
 
-/** Libraries declare these for features that the app does not use. */
+/** Libraries declare these for features that the app does not use. docs/releasing.md names each feature. */
 const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_WIFI_STATE',
   'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
@@ -26,6 +25,7 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
+  'android.permission.VIBRATE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.WRITE_SETTINGS',
 ];
@@ -63,7 +63,8 @@ const APP_CONFIG: ExpoConfig = {
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   plugins: [
-    'expo-router',
+    // By default, a release build opens the router's developer page on pijom://_sitemap.
+    ['expo-router', { sitemap: false }],
     // The app mirrors its own layout, which lets the language change without a restart.
     ['expo-localization', { supportsRTL: false, supportedLocales: LANGUAGES }],
     [

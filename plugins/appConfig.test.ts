@@ -33,6 +33,10 @@ it('declares every interface language and leaves mirroring to the app', () => {
   expect(getPluginOptions('expo-localization')).toEqual({ supportsRTL: false, supportedLocales: UI_LANGUAGES });
 });
 
+it("leaves out the router's developer page", () => {
+  expect(getPluginOptions('expo-router')).toEqual({ sitemap: false });
+});
+
 it("gives the splash screen the themes' background colors", () => {
   expect(getPluginOptions('expo-splash-screen')).toMatchObject({
     backgroundColor: THEME_COLORS.light.background,
