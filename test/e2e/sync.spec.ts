@@ -11,7 +11,7 @@ const CODE_GROUP_LABEL_PATTERN = /^[0-9A-Z]( [0-9A-Z]){3}$/;
 /** Waits for the push that the app sends by itself after `makeChange`. */
 async function waitForPush({ page }: Device, makeChange: () => Promise<void>) {
   const push = page.waitForResponse(
-    (response) => response.url().endsWith('/sync/records') && response.status() === 200,
+    (response) => response.request().method() === 'POST' && response.url().endsWith('/sync/records') && response.ok(),
   );
   await makeChange();
   await push;
