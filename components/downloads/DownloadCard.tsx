@@ -7,6 +7,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { DownloadControls } from './DownloadControls';
 import { DownloadProgress } from './DownloadProgress';
+import { RetryDownloadButton } from './RetryDownloadButton';
 
 /** Book Detail's view of an unfinished download or update. */
 export function DownloadCard({ bookId }: { bookId: string }) {
@@ -15,17 +16,22 @@ export function DownloadCard({ bookId }: { bookId: string }) {
   if (!file) return null;
 
   return (
-    <Card style={[styles.card, !isStacked && styles.row]}>
-      <View style={!isStacked && styles.progress}>
-        <DownloadProgress file={file} />
+    <Card style={styles.card}>
+      <View style={[styles.status, !isStacked && styles.row]}>
+        <View style={!isStacked && styles.progress}>
+          <DownloadProgress file={file} />
+        </View>
+        <DownloadControls file={file} />
       </View>
-      <DownloadControls file={file} />
+      {file.status === 'failed' && <RetryDownloadButton book={file.book} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingVertical: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.xs },
+  status: { gap: SPACING.md },
+  // The Cancel button's touch target extends into the card's padding.
+  row: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.md },
   progress: { flex: 1 },
 });

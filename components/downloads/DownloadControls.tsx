@@ -1,6 +1,5 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,28 +8,23 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useQueueCommand } from '@/hooks/downloads/useQueue';
 import type { BookFile } from '@/lib/downloads/bookFile';
 
-const PRIMARY_ACTIONS = {
-  queued: { commandType: 'pause', icon: Pause, labelKey: 'actions.pauseBook' },
-  paused: { commandType: 'resume', icon: Play, labelKey: 'actions.resumeBook' },
-  failed: { commandType: 'resume', icon: RotateCw, labelKey: 'actions.retryBook' },
-} as const;
-
-/** Pause, Resume or Retry, and Cancel. */
+/** Pause or Resume, unless the download has failed, and Cancel. */
 export function DownloadControls({ file }: { file: BookFile }) {
   const { t } = useTranslation('downloads');
   const sendCommand = useQueueCommand();
-  if (file.status === 'done') return null;
-
   const { id: bookId, title } = file.book;
-  const { commandType, icon, labelKey } = PRIMARY_ACTIONS[file.status];
+  const isPaused = file.status === 'paused';
+
   return (
     <View style={styles.controls}>
-      <IconButton
-        icon={icon}
-        size={18}
-        label={t(labelKey, { title })}
-        onPress={() => sendCommand({ type: commandType, bookId })}
-      />
+      {file.status !== 'failed' && (
+        <IconButton
+          icon={isPaused ? Play : Pause}
+          size={18}
+          label={isPaused ? t('actions.resumeBook', { title }) : t('actions.pauseBook', { title })}
+          onPress={() => sendCommand({ type: isPaused ? 'resume' : 'pause', bookId })}
+        />
+      )}
       <IconButton
         icon={X}
         variant="plain"

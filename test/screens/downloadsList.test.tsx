@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { BookRow } from '@/components/catalog/BookRow';
+import { listInstalledBooks } from '@/lib/downloads/installedBookRepository';
 import { setFaultAfterFirstRange } from '@/test/support/downloadRequests';
 import { pressButton } from '@/test/support/renderReader';
 
@@ -83,16 +84,16 @@ it.each([
   expect(await screen.findAllByText('Paused')).toHaveLength(expectedCount);
 });
 
-it('completes a failed download on Retry', async () => {
+it.each([DOWNLOADS_PATH, '/book/psalms'])('completes a failed download with the Retry button at %s', async (path) => {
   const book = await app.publishBook();
-  app.server.setFault({ type: 'unavailable' }, { count: 3 });
+  app.server.setFault({ type: 'changedByte' }, { count: 1 });
   await app.downloadBook(book);
-  await renderScreen(DOWNLOADS_PATH);
-  await screen.findByText("The library didn't respond");
+  await renderScreen(path);
+  await screen.findByText('The file arrived damaged');
 
-  await pressButton(`Retry ${book.title}`);
+  fireEvent.press(screen.getByText('Retry'));
 
-  expect(await screen.findByRole('heading', { name: 'On this device' })).toBeVisible();
+  await waitFor(async () => expect(await listInstalledBooks(app.services.libraryDatabase)).toEqual([book]));
 });
 
 describe('with two downloaded books', () => {

@@ -2,6 +2,7 @@ import type { Book } from '@/lib/catalog/book';
 
 import { createBookFile, hasSamePdf, isOpen, isPendingDownload, isQueuedDownload, type BookFile } from '../bookFile';
 import { appendFile, REQUEUED, updateFiles } from './fileList';
+import { isTransient } from '../transfer/transferError';
 
 /** An undefined `bookId` matches every book. */
 function matchesBook(file: BookFile, bookId: string | undefined): boolean {
@@ -28,8 +29,11 @@ export function addDownloads(files: BookFile[], books: Book[], createId: () => s
   return books.reduce((result, book) => addDownload(result, book, createId), files);
 }
 
+/** Pauses transient failures too, which would otherwise restart on the next reconnect. */
 export function pauseDownloads(files: BookFile[], bookId?: string): BookFile[] {
-  return updateFiles(files, (file) => isQueuedDownload(file) && matchesBook(file, bookId), { status: 'paused' });
+  const canStart = (file: BookFile) => isQueuedDownload(file) || (file.isDownload && isTransient(file.errorCode));
+  const isSelected = (file: BookFile) => canStart(file) && matchesBook(file, bookId);
+  return updateFiles(files, isSelected, { status: 'paused', errorCode: null });
 }
 
 /** Retries failed transfers too. */

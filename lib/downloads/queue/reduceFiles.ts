@@ -18,8 +18,6 @@ export function reduceFiles(state: QueueState, event: QueueEvent, createId: () =
   const { files } = state;
 
   switch (event.type) {
-    case 'launched':
-      return files;
     case 'downloadsAccepted':
       return addDownloads(files, event.books, createId);
     case 'pause':
@@ -53,6 +51,7 @@ export function reduceFiles(state: QueueState, event: QueueEvent, createId: () =
 
     case 'catalogChanged':
       return applyCatalog(files, event.books, createId);
+    case 'launched':
     case 'connectionChanged':
     case 'foregroundEntered':
       return retryTransientFailures(files);

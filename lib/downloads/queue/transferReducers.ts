@@ -1,7 +1,7 @@
 import type { BookFile } from '../bookFile';
+import { REQUEUED, updateFile, updateFiles } from './fileList';
 import type { TransferProgress } from '../transfer/downloadFile';
 import { isTransient, type TransferErrorCode } from '../transfer/transferError';
-import { REQUEUED, updateFile, updateFiles } from './fileList';
 
 /** Any progress resets the count, so a connection that keeps dropping still finishes the book. */
 const MAX_ATTEMPT_COUNT = 3;

@@ -100,6 +100,17 @@ describe('pause and resume', () => {
     expect(app.getPhases(books)).toEqual(['paused', 'paused', 'paused']);
   });
 
+  it('keeps a failed download from restarting on reconnect after Pause all', async () => {
+    const book = await app.publishBook();
+    app.server.setFault({ type: 'unavailable' });
+    await app.downloadBook(book);
+    await app.downloads.sendCommand({ type: 'pause' });
+
+    app.platform.network.setState({ isCellular: true });
+
+    expect(app.getFile(book)).toMatchObject({ status: 'paused', isTransferring: false });
+  });
+
   it('restores the order with Resume all', async () => {
     const books = await app.publishBooks(3);
     app.server.setFault({ type: 'stall' });

@@ -54,6 +54,17 @@ it('restores the reason for a failure', async () => {
   expect(app.getFile(book)).toMatchObject({ status: 'failed', errorCode: 'notFound' });
 });
 
+it('retries a download that the network had made fail', async () => {
+  const book = await app.publishBook();
+  app.server.setFault({ type: 'unavailable' }, { count: 3 });
+  await app.downloadBook(book);
+  await app.downloads.stopService();
+
+  await app.relaunchApp();
+
+  expect(await app.waitUntilSettled(book)).toMatchObject({ status: 'done' });
+});
+
 it('installs a complete file whose row was not committed, even offline', async () => {
   const book = await app.publishBook();
   const file = await app.downloadBook(book);

@@ -53,7 +53,8 @@ export const visitQueue: Scenario = async (context) => {
   for (const book of [sayings, antonius, prayers]) {
     await page.getByRole('button', { name: book.title }).click();
     await getButton(page, t('downloads:actions.download')).click();
-    if (book !== antonius) await waitForProgress(context, book);
+    if (book === antonius) await inspectText(context, 'detail-failed', t('downloads:error.notFound'));
+    else await waitForProgress(context, book);
     if (book === sayings) await inspectState('detail-progress');
     await getButton(page, t('actions.back')).click();
   }
