@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Sheet } from '@/components/ui/Sheet';
-import { useDebouncedQuery } from '@/hooks/search/usePageSearch';
+import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
 import type { BookSummary } from '@/lib/catalog/book';
 
 import { BookHitList } from './BookHitList';

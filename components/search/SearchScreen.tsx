@@ -6,9 +6,9 @@ import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { SettingsButton } from '@/components/navigation/SettingsButton';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
-import { useDebouncedQuery } from '@/hooks/search/usePageSearch';
 import { useSaveRecentSearches } from '@/hooks/search/useRecentSearches';
 import { useContentStyle } from '@/hooks/useContentStyle';
+import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
 
 import { QueryField } from './QueryField';
 import { SearchContent } from './SearchContent';

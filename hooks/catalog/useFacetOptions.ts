@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocale } from '@/hooks/useLocale';
 import { createSortText, sortAlphabetically } from '@/lib/catalog/collation';
 import { getOptionLabel, type Facet } from '@/lib/catalog/facets';
-import { countOptionMatches } from '@/lib/catalog/libraryIndex';
+import { countOptionMatches } from '@/lib/catalog/libraryFilter';
 
 import type { Library } from './useLibrary';
 

@@ -1,20 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
+import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
 import { useLocale } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useServices';
 import { listBooks } from '@/lib/catalog/catalogRepository';
 import { createSelection, type FacetSelection } from '@/lib/catalog/facets';
-import {
-  createLibraryEntries,
-  filterEntries,
-  sortEntries,
-  type LibraryEntry,
-  type SortOrder,
-} from '@/lib/catalog/libraryIndex';
-
-const QUERY_DEBOUNCE_MS = 150;
+import { createLibraryEntries, sortEntries, type LibraryEntry, type SortOrder } from '@/lib/catalog/libraryEntries';
+import { filterBooks } from '@/lib/catalog/libraryFilter';
 
 const NO_ENTRIES: LibraryEntry[] = [];
 
@@ -39,10 +32,13 @@ export function useLibrary(initialSelection: FacetSelection) {
   const [selection, setSelection] = useState(initialSelection);
   const [sortOrder, setSortOrder] = useState<SortOrder>('addedAt');
 
-  const [query] = useDebounce(searchText, QUERY_DEBOUNCE_MS);
+  const query = useDebouncedQuery(searchText);
   const filter = useMemo(() => ({ query, selection }), [query, selection]);
-  const sortedEntries = useMemo(() => sortEntries(entries, sortOrder, language), [entries, sortOrder, language]);
-  const books = useMemo(() => filterEntries(sortedEntries, filter).map(({ book }) => book), [sortedEntries, filter]);
+  const entriesBySortOrder = useMemo(() => sortEntries(entries, language), [entries, language]);
+  const books = useMemo(
+    () => filterBooks(entriesBySortOrder[sortOrder], filter),
+    [entriesBySortOrder, sortOrder, filter],
+  );
 
   function clearFilters() {
     setSearchText('');

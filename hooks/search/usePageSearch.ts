@@ -1,23 +1,14 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useDebounce } from 'use-debounce';
 
 import { useServices } from '@/hooks/useServices';
 import { foldQuery } from '@/lib/search/foldText';
 import { searchLibrary, type LibrarySearchResult } from '@/lib/search/searchLibrary';
-
-const TYPING_DEBOUNCE_MS = 150;
 
 interface PageSearchOptions {
   /** Searches only this book. */
   bookId?: string;
   /** The search is repeated whenever this value changes. */
   revision?: number;
-}
-
-/** Returns the trimmed `typedText` once typing pauses. */
-export function useDebouncedQuery(typedText: string): string {
-  const [query] = useDebounce(typedText.trim(), TYPING_DEBOUNCE_MS);
-  return query;
 }
 
 /**

@@ -13,7 +13,7 @@ import { useFacetOptions } from '@/hooks/catalog/useFacetOptions';
 import type { Library } from '@/hooks/catalog/useLibrary';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { toggleOption, type Facet } from '@/lib/catalog/facets';
-import { createQueryMatcher } from '@/lib/catalog/libraryIndex';
+import { createQueryMatcher } from '@/lib/catalog/libraryFilter';
 
 interface FacetOptionListProps {
   facet: Facet;

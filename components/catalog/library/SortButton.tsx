@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import type { SelectionProps } from '@/components/ui/selection';
-import { SORT_ORDERS, type SortOrder } from '@/lib/catalog/libraryIndex';
+import { SORT_ORDERS, type SortOrder } from '@/lib/catalog/libraryEntries';
 
 export function SortButton({ value, onChange }: Omit<SelectionProps<SortOrder>, 'options'>) {
   const { t } = useTranslation('catalog');
