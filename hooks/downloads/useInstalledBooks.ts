@@ -2,16 +2,14 @@ import { useMemo } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 import type { Book } from '@/lib/catalog/book';
-import { isInstalled } from '@/lib/downloads/bookFile';
+import { findInstalledFile, isInstalled } from '@/lib/downloads/bookFile';
 import { getLocalBook, type LocalBook } from '@/lib/downloads/localBook';
 
 import { useQueueSelector } from './useQueue';
 
 export function useInstalledBook(bookId: string): LocalBook | undefined {
   const { fileStore } = useServices();
-  const installedFile = useQueueSelector(({ files }) =>
-    files.find((file) => file.book.id === bookId && isInstalled(file)),
-  );
+  const installedFile = useQueueSelector(({ files }) => findInstalledFile(files, bookId));
   return useMemo(() => installedFile && getLocalBook(fileStore, installedFile), [fileStore, installedFile]);
 }
 

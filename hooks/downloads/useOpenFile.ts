@@ -2,8 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 import type { Book } from '@/lib/catalog/book';
-import type { BookFile } from '@/lib/downloads/bookFile';
-import { findOpenFile } from '@/lib/downloads/queue/readerReducers';
+import { findOpenFile, type BookFile } from '@/lib/downloads/bookFile';
 
 import { useQueueSelector } from './useQueue';
 

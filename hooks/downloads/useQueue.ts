@@ -3,7 +3,7 @@ import { useSelector } from '@xstate/react';
 import { shallow } from 'zustand/shallow';
 
 import { useServices } from '@/hooks/useServices';
-import { isPendingDownload, type BookFile } from '@/lib/downloads/bookFile';
+import { findPendingDownload, isPendingDownload, type BookFile } from '@/lib/downloads/bookFile';
 import type { QueueCommand, QueueState } from '@/lib/downloads/queue/queueTypes';
 
 /** Renders again only when the selected value, or one of its direct members, changes. */
@@ -17,7 +17,7 @@ export function useQueueCommand(): (command: QueueCommand) => void {
 
 /** Returns the book's unfinished download or update. The caller renders again with each progress report. */
 export function usePendingDownload(bookId: string): BookFile | undefined {
-  return useQueueSelector(({ files }) => files.find((file) => file.book.id === bookId && isPendingDownload(file)));
+  return useQueueSelector(({ files }) => findPendingDownload(files, bookId));
 }
 
 /** Returns the ids of the books with an unfinished download, in queue order. Progress does not change them. */

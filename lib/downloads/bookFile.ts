@@ -89,8 +89,24 @@ export function sumBytes<Item>(items: Item[], getByteCount: (item: Item) => numb
 
 type PdfIdentity = Pick<Book, 'id' | 'version' | 'sha256'>;
 
-/** The hash is compared too, because a catalog restored from a backup can reuse a version number. */
+/** Hashes decide where both are known: a restored catalog can reuse a version, and a reverted PDF gets a new one. */
 export function hasSamePdf(first: PdfIdentity, second: PdfIdentity): boolean {
-  const isHashCompatible = !first.sha256 || !second.sha256 || first.sha256 === second.sha256;
-  return first.id === second.id && first.version === second.version && isHashCompatible;
+  if (first.id !== second.id) return false;
+  return first.sha256 && second.sha256 ? first.sha256 === second.sha256 : first.version === second.version;
+}
+
+export function findFileByPdf(files: BookFile[], book: Book): BookFile | undefined {
+  return files.find((file) => hasSamePdf(file.book, book));
+}
+
+export function findOpenFile(files: BookFile[], bookId: string): BookFile | undefined {
+  return files.find((file) => file.book.id === bookId && isOpen(file));
+}
+
+export function findInstalledFile(files: BookFile[], bookId: string): BookFile | undefined {
+  return files.find((file) => file.book.id === bookId && isInstalled(file));
+}
+
+export function findPendingDownload(files: BookFile[], bookId: string): BookFile | undefined {
+  return files.find((file) => file.book.id === bookId && isPendingDownload(file));
 }

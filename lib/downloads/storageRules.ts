@@ -1,7 +1,7 @@
 import type { Book } from '@/lib/catalog/book';
 import { BYTES_PER_MEGABYTE } from '@/lib/units';
 
-import { getRemainingBytes, getUsedBytes, hasSamePdf, isPendingDownload, sumBytes, type BookFile } from './bookFile';
+import { findFileByPdf, getRemainingBytes, getUsedBytes, isPendingDownload, sumBytes, type BookFile } from './bookFile';
 
 /** Free space that must remain for the databases and for other apps. */
 export const STORAGE_MARGIN_BYTES = 50 * BYTES_PER_MEGABYTE;
@@ -24,7 +24,7 @@ export function getCacheBytes(files: BookFile[]): number {
 
 /** Returns the bytes that a request for `book` adds to what the queue has left to fetch. */
 function getAdditionalBytes(files: BookFile[], book: Book): number {
-  const file = files.find((candidate) => hasSamePdf(candidate.book, book));
+  const file = findFileByPdf(files, book);
   if (!file) return book.fileSize;
   return file.isDownload ? 0 : getRemainingBytes(file);
 }

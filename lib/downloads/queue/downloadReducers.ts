@@ -1,8 +1,15 @@
 import type { Book } from '@/lib/catalog/book';
 
-import { createBookFile, hasSamePdf, isOpen, isPendingDownload, isQueuedDownload, type BookFile } from '../bookFile';
-import { appendFile, REQUEUED, updateFiles } from './fileList';
+import {
+  createBookFile,
+  findFileByPdf,
+  findPendingDownload,
+  isOpen,
+  isQueuedDownload,
+  type BookFile,
+} from '../bookFile';
 import { isTransient } from '../transfer/transferError';
+import { appendFile, REQUEUED, updateFiles } from './fileList';
 
 /** An undefined `bookId` matches every book. */
 function matchesBook(file: BookFile, bookId: string | undefined): boolean {
@@ -17,10 +24,9 @@ function discardFiles(files: BookFile[], isSelected: (file: BookFile) => boolean
 
 /** A cached file of the same version becomes the download, with the bytes that it has. */
 function addDownload(files: BookFile[], book: Book, createId: () => string): BookFile[] {
-  if (files.some((file) => isPendingDownload(file) && matchesBook(file, book.id)))
-    return resumeDownloads(files, book.id);
+  if (findPendingDownload(files, book.id)) return resumeDownloads(files, book.id);
 
-  const file = files.find((candidate) => hasSamePdf(candidate.book, book)) ?? createBookFile(createId(), book);
+  const file = findFileByPdf(files, book) ?? createBookFile(createId(), book);
   if (file.isDownload) return files;
   return appendFile(files, { ...file, ...(file.status !== 'done' && REQUEUED), isDownload: true });
 }
@@ -44,7 +50,8 @@ export function resumeDownloads(files: BookFile[], bookId?: string): BookFile[] 
 
 /** Leaves the installed version, if the download is an update. */
 export function cancelDownload(files: BookFile[], bookId: string): BookFile[] {
-  return discardFiles(files, (file) => isPendingDownload(file) && matchesBook(file, bookId));
+  const download = findPendingDownload(files, bookId);
+  return discardFiles(files, (file) => file === download);
 }
 
 export function removeFiles(files: BookFile[], bookId?: string): BookFile[] {

@@ -1,4 +1,4 @@
-import { assertEvent, assign, enqueueActions, raise, setup, type ActorRefFrom } from 'xstate';
+import { enqueueActions, raise, setup, type ActorRefFrom } from 'xstate';
 
 import type { BookFile } from '../bookFile';
 import { pruneFiles } from './pruneFiles';
@@ -16,10 +16,14 @@ interface QueueOptions {
 
 export type QueueActor = ActorRefFrom<ReturnType<typeof createQueueMachine>>;
 
-/** Returns the files that are transferring in `files` but not in `otherFiles`. */
-function subtractTransfers(files: BookFile[], otherFiles: BookFile[]): BookFile[] {
-  const otherIds = otherFiles.filter((file) => file.isTransferring).map((file) => file.id);
-  return files.filter((file) => file.isTransferring && !otherIds.includes(file.id));
+const isTransferring = (file: BookFile) => file.isTransferring;
+const isBackingOff = (file: BookFile) => file.isBackingOff;
+const isSettledDownload = (file: BookFile) => file.isDownload && (file.status === 'done' || file.status === 'failed');
+
+/** Returns the files that are selected in `files` but not in `otherFiles`. */
+function subtractFiles(files: BookFile[], otherFiles: BookFile[], isSelected: (file: BookFile) => boolean): BookFile[] {
+  const otherIds = new Set(otherFiles.filter(isSelected).map((file) => file.id));
+  return files.filter((file) => isSelected(file) && !otherIds.has(file.id));
 }
 
 /** Every change to the queue is one synchronous event, so no two changes can interleave. */
@@ -28,27 +32,25 @@ export function createQueueMachine({ transferActor, createId, initialBackoffMs }
     types: {} as { context: QueueState; input: QueueState; events: QueueEvent; emitted: DownloadSettledEvent },
     actors: { transfer: transferActor },
     actions: {
-      /** Computes the next file list, then stops and starts transfer actors to match it. */
+      /** Computes the next state. Every side effect follows from its difference to the previous one. */
       applyEvent: enqueueActions(({ context, event, enqueue }) => {
-        const files = scheduleTransfers(pruneFiles(reduceFiles(context, event, createId)), context.connection);
-        enqueue.assign({ files });
-        for (const file of subtractTransfers(context.files, files)) enqueue.stopChild(file.id);
-        for (const file of subtractTransfers(files, context.files)) {
+        const connection = event.type === 'connectionChanged' ? event.connection : context.connection;
+        const previousFiles = context.files;
+        const files = scheduleTransfers(pruneFiles(reduceFiles(context, event, createId)), connection);
+        enqueue.assign({ files, connection });
+
+        for (const file of subtractFiles(previousFiles, files, isTransferring)) enqueue.stopChild(file.id);
+        for (const file of subtractFiles(files, previousFiles, isTransferring)) {
           enqueue.spawnChild('transfer', { id: file.id, input: file });
         }
-      }),
 
-      /** Schedules the next attempt, or reports the outcome if there will be none. */
-      finishAttempt: enqueueActions(({ context, event, enqueue }) => {
-        assertEvent(event, ['transferSucceeded', 'transferFailed']);
-        const { fileId } = event;
-        const file = context.files.find(({ id }) => id === fileId);
-        if (file?.isBackingOff) {
+        for (const file of subtractFiles(previousFiles, files, isBackingOff)) enqueue.cancel(file.id);
+        for (const file of subtractFiles(files, previousFiles, isBackingOff)) {
           const delay = initialBackoffMs * 2 ** (file.failedAttemptCount - 1);
-          // A reconnect ends a backoff early and leaves its timer running.
-          enqueue.cancel(fileId);
-          enqueue.raise({ type: 'backoffElapsed', fileId }, { id: fileId, delay });
-        } else if (file?.isDownload) {
+          enqueue.raise({ type: 'backoffElapsed', fileId: file.id }, { id: file.id, delay });
+        }
+
+        for (const file of subtractFiles(files, previousFiles, isSettledDownload)) {
           enqueue.emit({ type: 'downloadSettled', file });
         }
       }),
@@ -57,11 +59,6 @@ export function createQueueMachine({ transferActor, createId, initialBackoffMs }
     id: 'downloadQueue',
     context: ({ input }) => input,
     entry: raise({ type: 'launched' }),
-    on: {
-      connectionChanged: { actions: [assign({ connection: ({ event }) => event.connection }), 'applyEvent'] },
-      transferSucceeded: { actions: ['applyEvent', 'finishAttempt'] },
-      transferFailed: { actions: ['applyEvent', 'finishAttempt'] },
-      '*': { actions: 'applyEvent' },
-    },
+    on: { '*': { actions: 'applyEvent' } },
   });
 }

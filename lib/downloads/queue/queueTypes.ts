@@ -27,7 +27,8 @@ export type TransferEvent =
   | { type: 'transferProgressed'; fileId: string; progress: TransferProgress }
   | { type: 'pdfVerified'; fileId: string }
   | { type: 'transferSucceeded'; fileId: string; images: StoredImages }
-  | { type: 'transferFailed'; fileId: string; errorCode: TransferErrorCode };
+  | { type: 'transferFailed'; fileId: string; errorCode: TransferErrorCode }
+  | { type: 'backoffElapsed'; fileId: string };
 
 export type QueueEvent =
   | QueueCommand
@@ -36,7 +37,6 @@ export type QueueEvent =
   | { type: 'downloadsAccepted'; books: Book[] }
   | { type: 'readerOpened'; book: Book }
   | { type: 'readerClosed'; bookId: string }
-  | { type: 'backoffElapsed'; fileId: string }
   | { type: 'catalogChanged'; books: Book[] }
   | { type: 'connectionChanged'; connection: Connection }
   | { type: 'foregroundEntered' };

@@ -1,19 +1,15 @@
 import type { Book } from '@/lib/catalog/book';
 
-import { createBookFile, hasSamePdf, isOpen, type BookFile } from '../bookFile';
+import { createBookFile, findOpenFile, hasSamePdf, type BookFile } from '../bookFile';
 import { appendFile, REQUEUED, updateFile } from './fileList';
 import type { QueueState } from './queueTypes';
-
-export function findOpenFile(files: BookFile[], bookId: string): BookFile | undefined {
-  return files.find((file) => file.book.id === bookId && isOpen(file));
-}
 
 function findFileToRead({ files, connection }: QueueState, book: Book): BookFile | undefined {
   const versions = files.filter((file) => file.book.id === book.id);
   const isReadableDownload = (file: BookFile) => file.isDownload && file.isReadable;
   // Offline, an outdated version in the cache is better than none.
   const isUsable = (file: BookFile) => hasSamePdf(file.book, book) || (connection === 'offline' && file.isReadable);
-  return versions.find(isOpen) ?? versions.find(isReadableDownload) ?? versions.find(isUsable);
+  return findOpenFile(files, book.id) ?? versions.find(isReadableDownload) ?? versions.find(isUsable);
 }
 
 /** A download keeps its position in the queue. A cached file becomes the most recently used. */

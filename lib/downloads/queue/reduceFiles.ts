@@ -7,10 +7,9 @@ import {
   removeFiles,
   resumeDownloads,
 } from './downloadReducers';
-import { updateFile } from './fileList';
 import type { QueueEvent, QueueState } from './queueTypes';
 import { addReader, removeReader } from './readerReducers';
-import { recordFailure, recordProgress, recordVerification, retryTransientFailures } from './transferReducers';
+import { applyTransferEvent, retryTransientFailures } from './transferReducers';
 import { applyCatalog, replaceOpenFile } from './versionReducers';
 
 /** Returns the file list after `event`, before it is pruned and scheduled. */
@@ -39,15 +38,11 @@ export function reduceFiles(state: QueueState, event: QueueEvent, createId: () =
       return replaceOpenFile(files, event.book, createId);
 
     case 'transferProgressed':
-      return recordProgress(files, event.fileId, event.progress);
     case 'pdfVerified':
-      return recordVerification(files, event.fileId);
     case 'transferSucceeded':
-      return updateFile(files, event.fileId, { ...event.images, status: 'done' });
     case 'transferFailed':
-      return recordFailure(files, event.fileId, event.errorCode);
     case 'backoffElapsed':
-      return updateFile(files, event.fileId, { isBackingOff: false });
+      return files.map((file) => (file.id === event.fileId ? applyTransferEvent(file, event) : file));
 
     case 'catalogChanged':
       return applyCatalog(files, event.books, createId);

@@ -1,13 +1,12 @@
-import { isOpen, isQueuedDownload, type BookFile } from '../bookFile';
+import { isOpen, type BookFile } from '../bookFile';
+import { getIdlePhase } from '../downloadPhase';
 import type { Connection } from './queueTypes';
 
 const MAX_TRANSFER_COUNT = 2;
 
+/** A file of the reading cache is fetched only while it is open. */
 function canTransfer(file: BookFile, connection: Connection): boolean {
-  if (connection === 'offline' || file.isBackingOff) return false;
-  // Someone is waiting to read an open file, so neither a pause nor "Wi-Fi only" applies to it.
-  if (isOpen(file)) return file.status === 'queued' || file.status === 'paused';
-  return isQueuedDownload(file) && connection === 'unrestricted';
+  return (file.isDownload || isOpen(file)) && getIdlePhase(file, connection) === 'queued';
 }
 
 /** Sets `isTransferring`. Slots go to open files, then to running transfers, then to the queue in order. */

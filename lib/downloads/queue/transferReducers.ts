@@ -1,20 +1,10 @@
 import type { BookFile } from '../bookFile';
-import { REQUEUED, updateFile, updateFiles } from './fileList';
-import type { TransferProgress } from '../transfer/downloadFile';
 import { isTransient, type TransferErrorCode } from '../transfer/transferError';
+import { REQUEUED, updateFiles } from './fileList';
+import type { TransferEvent } from './queueTypes';
 
 /** Any progress resets the count, so a connection that keeps dropping still finishes the book. */
 const MAX_ATTEMPT_COUNT = 3;
-
-export function recordProgress(files: BookFile[], fileId: string, progress: TransferProgress): BookFile[] {
-  return updateFile(files, fileId, { ...progress, failedAttemptCount: 0 });
-}
-
-export function recordVerification(files: BookFile[], fileId: string): BookFile[] {
-  return files.map((file) =>
-    file.id === fileId ? { ...file, isReadable: true, storedBytes: file.book.fileSize } : file,
-  );
-}
 
 function failAttempt(file: BookFile, errorCode: TransferErrorCode): BookFile {
   const failedAttemptCount = file.failedAttemptCount + 1;
@@ -25,8 +15,19 @@ function failAttempt(file: BookFile, errorCode: TransferErrorCode): BookFile {
   return { ...file, status: 'failed', errorCode, storedBytes: errorCode === 'corrupt' ? 0 : file.storedBytes };
 }
 
-export function recordFailure(files: BookFile[], fileId: string, errorCode: TransferErrorCode): BookFile[] {
-  return files.map((file) => (file.id === fileId ? failAttempt(file, errorCode) : file));
+export function applyTransferEvent(file: BookFile, event: TransferEvent): BookFile {
+  switch (event.type) {
+    case 'transferProgressed':
+      return { ...file, ...event.progress, failedAttemptCount: 0 };
+    case 'pdfVerified':
+      return { ...file, isReadable: true, storedBytes: file.book.fileSize };
+    case 'transferSucceeded':
+      return { ...file, ...event.images, status: 'done' };
+    case 'transferFailed':
+      return failAttempt(file, event.errorCode);
+    case 'backoffElapsed':
+      return { ...file, isBackingOff: false };
+  }
 }
 
 /** Gives a new series of attempts to each transfer that the network has interrupted. */

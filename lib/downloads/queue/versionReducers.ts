@@ -1,7 +1,7 @@
 import type { Book } from '@/lib/catalog/book';
 
-import { createBookFile, hasSamePdf, type BookFile } from '../bookFile';
-import { findOpenFile } from './readerReducers';
+import { createBookFile, findInstalledFile, findOpenFile, hasSamePdf, type BookFile } from '../bookFile';
+import { updateFile } from './fileList';
 
 /** Returns an empty file for `book` that takes over the role of `file`. */
 function restartFile(file: BookFile, book: Book, createId: () => string): BookFile {
@@ -14,22 +14,24 @@ function restartFile(file: BookFile, book: Book, createId: () => string): BookFi
 export function applyCatalog(files: BookFile[], publishedBooks: Book[], createId: () => string): BookFile[] {
   const booksById = new Map(publishedBooks.map((book) => [book.id, book]));
 
-  return files.map((file) => {
+  return files.flatMap((file) => {
     const book = booksById.get(file.book.id);
-    if (!book) return file;
-    if (hasSamePdf(file.book, book)) return { ...file, book };
-    return file.isReadable ? file : restartFile(file, book, createId);
+    if (book && hasSamePdf(file.book, book)) return { ...file, book };
+    if (!book || file.isReadable) return file;
+
+    const installedFile = findInstalledFile(files, book.id);
+    const isUpdateWithdrawn = installedFile && hasSamePdf(installedFile.book, book);
+    return isUpdateWithdrawn ? [] : restartFile(file, book, createId);
   });
 }
 
-/** Replaces an open file that the viewer rejected. An update that has started is used in its place. */
+/** Replaces an open file that the viewer rejected. An update that has started is used instead of a new file. */
 export function replaceOpenFile(files: BookFile[], book: Book, createId: () => string): BookFile[] {
   const openFile = findOpenFile(files, book.id);
   if (!openFile) return files;
 
-  const update = files.find((file) => file.book.id === book.id && file !== openFile);
-  if (!update) return files.map((file) => (file === openFile ? restartFile(file, book, createId) : file));
-  return files
-    .filter((file) => file !== openFile)
-    .map((file) => (file === update ? { ...file, readerCount: openFile.readerCount } : file));
+  const otherFiles = files.filter((file) => file !== openFile);
+  const update = otherFiles.find((file) => file.book.id === book.id);
+  if (update) return updateFile(otherFiles, update.id, { readerCount: openFile.readerCount });
+  return updateFile(files, openFile.id, restartFile(openFile, book, createId));
 }

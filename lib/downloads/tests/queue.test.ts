@@ -205,6 +205,19 @@ describe('network conditions', () => {
     expect(await app.waitUntilSettled(book)).toMatchObject({ status: 'done' });
   });
 
+  it('verifies a PDF whose last byte arrived just before the connection dropped', async () => {
+    const book = await app.publishBook();
+    const finishHashing = app.suspendFileOperation('computeSha256');
+    await app.downloads.requestDownloads([book]);
+    await app.waitForPhase(book, 'finishing');
+
+    app.platform.network.setState({ isConnected: false });
+    finishHashing();
+    await app.waitForPhase(book, 'waitingForConnection');
+
+    expect(app.getFile(book).isReadable).toBe(true);
+  });
+
   it('stops when Wi-Fi gives way to mobile data under "Wi-Fi only"', async () => {
     const book = await app.publishBook();
     await app.services.settings.updateSettings({ wifiOnly: true });

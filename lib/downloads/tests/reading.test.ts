@@ -1,4 +1,5 @@
 import { setUpDownloadHarness } from '@/test/support/downloadHarness';
+import { waitUntil } from '@/test/support/waitUntil';
 
 import { INITIAL_RANGE_BYTES } from '../transfer/rangeSizing';
 
@@ -86,6 +87,19 @@ it('runs under Pause all', async () => {
   await app.waitUntilSettled(books[1]);
 
   expect(app.getPhases(books)).toEqual(['paused', 'done']);
+});
+
+it('reports a backoff, not the pause, of a paused download that is open', async () => {
+  await app.relaunchApp({ initialBackoffMs: 60_000 });
+  const book = await app.publishBook();
+  await app.downloads.requestDownloads([book]);
+  await app.downloads.sendCommand({ type: 'pause' });
+  app.server.setFault({ type: 'unavailable' });
+
+  app.downloads.openBook(book);
+  await waitUntil(() => app.getFile(book).isBackingOff);
+
+  expect(app.getPhase(book)).toBe('retrying');
 });
 
 it('runs on mobile data under "Wi-Fi only"', async () => {

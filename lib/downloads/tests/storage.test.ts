@@ -72,6 +72,17 @@ it('checks again when the transfer starts', async () => {
   expect(app.server.requests).toEqual([]);
 });
 
+it('needs no margin to verify a partial file that has every byte', async () => {
+  const book = await app.publishBook();
+  jest.spyOn(app.fileStore, 'computeSha256').mockRejectedValueOnce(new Error('I/O error'));
+  await app.downloadBook(book);
+  app.fileStore.setFreeByteCount(MARGIN_BYTES - 1);
+
+  await app.downloads.sendCommand({ type: 'resume' });
+
+  expect(await app.waitUntilSettled(book)).toMatchObject({ status: 'done' });
+});
+
 describe('a disk that fills mid-transfer', () => {
   const LAST_FREE_BYTES = 1000;
 

@@ -1,9 +1,9 @@
 import { setUpDownloadHarness } from '@/test/support/downloadHarness';
 import { waitUntil } from '@/test/support/waitUntil';
 
+import { findOpenFile } from '../bookFile';
 import { findUpdates } from '../findUpdates';
 import { listInstalledBooks } from '../installedBookRepository';
-import { findOpenFile } from '../queue/readerReducers';
 
 const app = setUpDownloadHarness();
 
@@ -25,6 +25,21 @@ describe('a newer version of a downloaded book', () => {
     const restoredBook = { ...newBook, version: oldBook.version };
 
     expect(findUpdates(app.getFiles(), [restoredBook])).toEqual([restoredBook]);
+  });
+
+  it('is withdrawn when the curator publishes the installed PDF again', async () => {
+    const revertedBook = await app.publishBook();
+
+    expect(findUpdates(app.getFiles(), [revertedBook])).toEqual([]);
+  });
+
+  it('stops downloading when the curator publishes the installed PDF again', async () => {
+    await app.stallMidTransfer(newBook);
+
+    const revertedBook = await app.publishBook();
+    await waitUntil(() => !app.getFile(newBook));
+
+    expect(app.getFiles()).toMatchObject([{ book: revertedBook, status: 'done' }]);
   });
 
   it('is not offered once it is in the queue', async () => {

@@ -28,8 +28,10 @@ function getFirstRangeLength(file: BookFile): number {
 async function downloadPdf(services: TransferServices, { file, signal, onProgress }: Transfer): Promise<void> {
   const { pdfPath: serverPath, fileSize } = file.book;
   const partialName = getPartialName(getPdfName(file));
+  const remainingBytes = fileSize - (await services.fileStore.getFileSize(partialName));
+  if (remainingBytes <= 0) return;
 
-  const requiredBytes = fileSize - (await services.fileStore.getFileSize(partialName)) + STORAGE_MARGIN_BYTES;
+  const requiredBytes = remainingBytes + STORAGE_MARGIN_BYTES;
   const freeBytes = await services.fileStore.getFreeByteCount();
   if (freeBytes < requiredBytes) {
     throw new TransferError('notEnoughStorage', `Required ${requiredBytes} free bytes, found ${freeBytes}`);
