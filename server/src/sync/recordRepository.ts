@@ -1,6 +1,6 @@
 /** A pull and an accepted push are one statement each, so a request holds a pooled connection for one round trip. */
 import { eq, sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../database/connection';
+import type { QueryExecutor } from '../database/connection';
 import { ApiError } from '../http/errors';
 import type { EncryptedRecord } from './syncContract';
 import type { SyncCursor } from './syncCursor';
@@ -24,8 +24,8 @@ interface RecordPage {
   hasMore: boolean;
 }
 
-export async function pullRecords(database: Database, { tokenHash, since }: PullRequest): Promise<RecordPage> {
-  const [row] = await database
+export async function pullRecords(executor: QueryExecutor, { tokenHash, since }: PullRequest): Promise<RecordPage> {
+  const [row] = await executor
     .select({
       generationId: syncNamespaces.generationId,
       lastSequence: syncNamespaces.lastSequence,
@@ -44,12 +44,12 @@ export async function pullRecords(database: Database, { tokenHash, since }: Pull
 }
 
 /** Stores `records` if nothing was written after `since`. Returns the cursor after them. */
-export async function pushRecords(database: Database, request: PushRequest): Promise<SyncCursor> {
+export async function pushRecords(executor: QueryExecutor, request: PushRequest): Promise<SyncCursor> {
   const { tokenHash, since, records } = request;
-  const { rowCount } = await database.execute(buildPushStatement(request));
+  const { rowCount } = await executor.execute(buildPushStatement(request));
   if (rowCount === records.length) return { ...since, sequence: since.sequence + records.length };
 
-  const [namespace] = await database.select().from(syncNamespaces).where(eq(syncNamespaces.tokenHash, tokenHash));
+  const [namespace] = await executor.select().from(syncNamespaces).where(eq(syncNamespaces.tokenHash, tokenHash));
   assertNamespaceIsOpen(namespace);
   assertCursorIsValid(namespace, since);
   if (since.sequence < namespace.lastSequence) {
@@ -82,9 +82,10 @@ function buildPageQuery(sinceSequence: number): SQL {
  * row lock, PostgreSQL evaluates its condition again.
  */
 function buildPushStatement({ tokenHash, since, records }: PushRequest): SQL {
-  const newRecordCount = sql`${records.length} - (
-    SELECT count(*) FROM sync_records
-    WHERE namespace_id = sync_namespaces.id AND id = ANY (ARRAY(SELECT id FROM batch)))`;
+  // ORDER BY selects the primary key. For an equality or a join, the planner can scan the whole namespace instead.
+  const newRecordCount = sql`(
+    SELECT count(*) FROM batch WHERE batch.id IS DISTINCT FROM (
+      SELECT id FROM sync_records WHERE namespace_id = sync_namespaces.id AND id >= batch.id ORDER BY id LIMIT 1))`;
   const rows = records.map((record, index) => ({ ...record, sequence: since.sequence + index + 1 }));
 
   return sql`
