@@ -1,7 +1,7 @@
 import type { Database } from '@/lib/database/database';
 
 import { getCheckpoint, updateCheckpoint } from './checkpointRepository';
-import { mergeRecords } from './mergeRecords';
+import { mergeRecords, type MergeOptions } from './mergeRecords';
 import { listPendingRecords, markAllRecordsPending, markRecordsPushed } from './recordRepository';
 import type { SyncRecord } from './syncRecord';
 import { isRefusal, type SyncStore } from './syncStore';
@@ -23,12 +23,17 @@ async function startFullExchange(database: Database, store: SyncStore): Promise<
 }
 
 /** Merges every page after `since`, and returns the cursor after the last. */
-async function pullRecords(database: Database, store: SyncStore, since: string | null): Promise<string> {
+async function pullRecords(
+  database: Database,
+  store: SyncStore,
+  since: string | null,
+  options: MergeOptions,
+): Promise<string> {
   for (let pageCursor = since; ;) {
     const { records, cursor, hasMore } = await store.pull(pageCursor);
     const changedResources = [...new Set(records.map((record) => record.type))];
     await database.runTransaction(changedResources, async (transaction) => {
-      await mergeRecords(transaction, records);
+      await mergeRecords(transaction, records, options);
       await updateCheckpoint(transaction, { cursor });
     });
     if (!hasMore) return cursor;
@@ -63,7 +68,7 @@ async function pushRecords(database: Database, store: SyncStore, since: string):
 export async function importRecords(database: Database, store: SyncStore): Promise<void> {
   await database.runTransaction([], markAllRecordsPending);
   try {
-    await pullRecords(database, store, null);
+    await pullRecords(database, store, null, { isFirstSync: true });
   } catch (error) {
     const isStoreEmpty = isRefusal(error, 'namespace-erased') || isRefusal(error, 'cursor-expired');
     if (!isStoreEmpty) throw error;
@@ -71,11 +76,11 @@ export async function importRecords(database: Database, store: SyncStore): Promi
 }
 
 /** Pulls, merges and pushes. Each step commits with its cursor, so an interrupted exchange resumes where it ended. */
-export async function exchangeRecords(database: Database, store: SyncStore): Promise<void> {
+export async function exchangeRecords(database: Database, store: SyncStore, options: MergeOptions = {}): Promise<void> {
   for (let attemptCount = 1; ; attemptCount++) {
     try {
       const { cursor: since } = await getCheckpoint(database);
-      const cursor = await pullRecords(database, store, since);
+      const cursor = await pullRecords(database, store, since, options);
       return await pushRecords(database, store, cursor);
     } catch (error) {
       if (attemptCount === MAX_ATTEMPT_COUNT) throw error;

@@ -14,17 +14,6 @@ interface RunOptions {
   isNewEnrollment: boolean;
 }
 
-/**
- * Reopens an erased store only if the reader is known to have turned sync on after the erase. An enrollment that had to
- * wait for the network or the account may be older than an erase on another device.
- */
-async function openStoreIfPermitted({ userDatabase }: RunServices, store: SyncStore, isNewEnrollment: boolean) {
-  const { erasedAt } = await getCheckpoint(userDatabase);
-  if (!isNewEnrollment && erasedAt === null) return;
-  await store.open();
-  await updateCheckpoint(userDatabase, { erasedAt: null });
-}
-
 /** Syncs once if the account, the setting, the key and the network allow it. Rejects if a retry could succeed. */
 export async function runSync(
   services: RunServices,
@@ -32,7 +21,8 @@ export async function runSync(
 ): Promise<SyncStatus> {
   const { cloudAccount, network, settings, userDatabase } = services;
   if (!(await cloudAccount.isAvailable())) return settings.getState().syncEnabled ? 'signedOut' : 'noAccount';
-  if (!settings.getState().syncEnabled) return (await getCheckpoint(userDatabase)).erasedAt === null ? 'off' : 'erased';
+  const { erasedAt, lastSyncedAt } = await getCheckpoint(userDatabase);
+  if (!settings.getState().syncEnabled) return erasedAt === null ? 'off' : 'erased';
 
   const enrollment = await readEnrolledKey(services);
   if ('problem' in enrollment) return enrollment.problem;
@@ -40,8 +30,13 @@ export async function runSync(
 
   const store = connectStore(enrollment.syncKey);
   try {
-    await openStoreIfPermitted(services, store, isNewEnrollment);
-    await exchangeRecords(userDatabase, store);
+    // Opening undoes an erase, so the reader must be known to have turned sync on after it. An enrollment that had to
+    // wait for the network or the account may be older than an erase on another device.
+    if (isNewEnrollment || erasedAt !== null) {
+      await store.open();
+      await updateCheckpoint(userDatabase, { erasedAt: null });
+    }
+    await exchangeRecords(userDatabase, store, { isFirstSync: lastSyncedAt === null });
   } catch (error) {
     if (isRefusal(error, 'namespace-full')) return 'full';
     if (!isRefusal(error, 'namespace-erased')) throw error;

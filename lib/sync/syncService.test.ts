@@ -1,4 +1,6 @@
+import { listBookmarks, renameBookmark, toggleBookmark } from '@/lib/annotations/bookmarkRepository';
 import { listFavoriteBookIds, setFavorite } from '@/lib/annotations/favoriteRepository';
+import { createBook } from '@/test/factories/book';
 import { createTestServices } from '@/test/fakes/platform';
 import { createFakeSyncServer, createRefusalResponse } from '@/test/fakes/syncServer';
 import { waitUntil } from '@/test/support/waitUntil';
@@ -272,5 +274,79 @@ describe('while sync is on', () => {
     await expect(phone.sync.eraseSyncedData()).rejects.toThrow('Connection refused');
 
     expect(phone.settings.getState().syncEnabled).toBe(true);
+  });
+
+  it('completes an erase although it is turned off meanwhile', async () => {
+    server.handleSyncRequest.mockImplementationOnce((url, options) => {
+      void phone.sync.disableSync();
+      return server.fetch(url, options);
+    });
+
+    expect(await phone.sync.eraseSyncedData()).toBe('erased');
+  });
+});
+
+describe('linking two devices that were used separately', () => {
+  const book = createBook();
+  let tablet;
+
+  beforeEach(async () => {
+    let time = Date.now();
+    jest.spyOn(Date, 'now').mockImplementation(() => ++time);
+    tablet = await launchDevice();
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  async function linkDevices() {
+    await phone.sync.enableSync();
+    await tablet.sync.linkDevice(parseLinkCode(await phone.sync.getLinkCode()).syncKey);
+    await phone.sync.syncNow();
+  }
+
+  async function expectBookmarksOnBothDevices(expectedBookmarks) {
+    for (const device of [phone, tablet])
+      expect(await listBookmarks(device.userDatabase)).toMatchObject(expectedBookmarks);
+  }
+
+  it('keeps a favorite that the linked device later added and removed', async () => {
+    await setFavorite(tablet.userDatabase, 'agpeya', true);
+    await setFavorite(tablet.userDatabase, 'agpeya', false);
+
+    await linkDevices();
+
+    expect(await listFavorites(phone)).toEqual(['agpeya']);
+    expect(await listFavorites(tablet)).toEqual(['agpeya']);
+  });
+
+  it("keeps the linked device's bookmark on a page where the other later added and removed one", async () => {
+    await toggleBookmark(tablet, book, 12);
+    await toggleBookmark(phone, book, 12);
+    await toggleBookmark(phone, book, 12);
+
+    await linkDevices();
+
+    await expectBookmarksOnBothDevices([{ page: 12 }]);
+  });
+
+  it("keeps a bookmark's label although the other device later bookmarked its page", async () => {
+    await toggleBookmark(phone, book, 12);
+    await renameBookmark(phone.userDatabase, { bookId: book.id, page: 12 }, 'Sunday');
+    await toggleBookmark(tablet, book, 12);
+
+    await linkDevices();
+
+    await expectBookmarksOnBothDevices([{ label: 'Sunday' }]);
+  });
+
+  it('applies the deletion of a bookmark that they shared before an erase', async () => {
+    await toggleBookmark(phone, book, 12);
+    await linkDevices();
+    await tablet.sync.eraseSyncedData();
+    await toggleBookmark(tablet, book, 12);
+
+    await linkDevices();
+
+    await expectBookmarksOnBothDevices([]);
   });
 });

@@ -44,21 +44,13 @@ export function startSyncService(services: CoreServices): SyncService {
   const state = createStore<SyncState>(() => ({ status: initialStatus, lastSyncedAt: null, hasEnrolled: false }));
   const scheduler = startSyncScheduler(services, () => void syncNow());
   const mutex = new Mutex();
-  let requestController = new AbortController();
+  let syncController = new AbortController();
   let queuedSync: Promise<SyncStatus> | null = null;
   let hasNewEnrollment = false;
   let isStopped = false;
 
-  /** Runs `operation` after those before it, with a controller that aborts its requests. */
-  function runExclusively<Result>(operation: () => Promise<Result>, priority?: number): Promise<Result> {
-    return mutex.runExclusive(() => {
-      requestController = new AbortController();
-      return operation();
-    }, priority);
-  }
-
-  function connectStore(syncKey: Uint8Array) {
-    return createServerSyncStore(services, syncKey, requestController.signal);
+  function connectStore(syncKey: Uint8Array, signal?: AbortSignal) {
+    return createServerSyncStore(services, syncKey, signal);
   }
 
   async function loadCheckpoint(): Promise<void> {
@@ -69,20 +61,21 @@ export function startSyncService(services: CoreServices): SyncService {
   async function syncAndUpdateState(): Promise<void> {
     const isNewEnrollment = hasNewEnrollment;
     hasNewEnrollment = false;
+    syncController = new AbortController();
     try {
       await loadCheckpoint();
       const status = await runSync(services, {
         isNewEnrollment,
         connectStore(syncKey) {
           state.setState({ status: 'syncing' });
-          return connectStore(syncKey);
+          return connectStore(syncKey, syncController.signal);
         },
       });
       await loadCheckpoint();
       state.setState({ status });
       scheduler.resetBackoff();
     } catch (error) {
-      if (requestController.signal.aborted) return;
+      if (syncController.signal.aborted) return;
       logger.warn('Sync failed', error);
       state.setState({ status: settings.getState().syncEnabled ? 'failed' : 'off' });
       scheduler.scheduleRetry(isRefusal(error, 'rate-limited') ? error.retryAfterMs : 0);
@@ -90,7 +83,7 @@ export function startSyncService(services: CoreServices): SyncService {
   }
 
   function enqueueSync(): Promise<SyncStatus> {
-    return runExclusively(async () => {
+    return mutex.runExclusive(async () => {
       queuedSync = null;
       if (!isStopped) await syncAndUpdateState();
       return state.getState().status;
@@ -103,10 +96,10 @@ export function startSyncService(services: CoreServices): SyncService {
     return queuedSync;
   }
 
-  /** Interrupts the running sync, so that `command` does not wait for the network. */
+  /** Interrupts the running sync, so that `command` does not wait for the network. Never interrupts another command. */
   async function runCommand(command: () => Promise<void>): Promise<SyncStatus> {
-    requestController.abort();
-    const [, status] = await Promise.all([runExclusively(command, COMMAND_PRIORITY), enqueueSync()]);
+    syncController.abort();
+    const [, status] = await Promise.all([mutex.runExclusive(command, COMMAND_PRIORITY), enqueueSync()]);
     return status;
   }
 
@@ -135,7 +128,7 @@ export function startSyncService(services: CoreServices): SyncService {
     async stop() {
       isStopped = true;
       scheduler.stop();
-      requestController.abort();
+      syncController.abort();
       await mutex.waitForUnlock();
     },
   };
