@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useServices } from '@/hooks/useServices';
+import { useDownloadRequest } from '@/hooks/downloads/useDownloadRequest';
 import type { Book } from '@/lib/catalog/book';
 
 import { StorageShortageSheet } from './storage/StorageShortageSheet';
@@ -15,7 +14,7 @@ interface DownloadRequestProps {
 
 /** Queues downloads or updates of `books`, or explains why they do not fit. */
 export function DownloadRequest({ books, children }: DownloadRequestProps) {
-  const { mutate, data: shortage, reset } = useMutation({ mutationFn: useServices().downloads.requestDownloads });
+  const { mutate, data: shortage, reset } = useDownloadRequest();
 
   return (
     <>

@@ -7,7 +7,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { DownloadControls } from './DownloadControls';
 import { DownloadProgress } from './DownloadProgress';
-import { RetryDownloadButton } from './RetryDownloadButton';
+import { DownloadRemedy } from './DownloadRemedy';
 
 /** Book Detail's view of an unfinished download or update. */
 export function DownloadCard({ bookId }: { bookId: string }) {
@@ -23,7 +23,7 @@ export function DownloadCard({ bookId }: { bookId: string }) {
         </View>
         <DownloadControls file={file} />
       </View>
-      {file.status === 'failed' && <RetryDownloadButton book={file.book} />}
+      <DownloadRemedy file={file} />
     </Card>
   );
 }

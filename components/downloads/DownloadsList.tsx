@@ -76,7 +76,7 @@ export function DownloadsList() {
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={
         <Touchable onPress={openStorage}>
-          <StorageSummary />
+          <StorageSummary hasChevron />
         </Touchable>
       }
       ListEmptyComponent={NoDownloads}

@@ -1,3 +1,4 @@
+import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -5,7 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { startBackgroundActivity, type QueueSummary } from '@/lib/downloads/backgroundActivity';
-import { isOpen, type BookFile } from '@/lib/downloads/bookFile';
+import type { BookFile } from '@/lib/downloads/bookFile';
 
 import { useQueueCommand } from './useQueue';
 
@@ -15,14 +16,23 @@ export function useDownloadNotifications(): void {
   const services = useServices();
   const showToast = useToast();
   const sendCommand = useQueueCommand();
+  const pathname = usePathname();
+  const { segment } = useGlobalSearchParams();
 
-  const announceOutcome = useEffectEvent((file: BookFile) => {
-    const { id: bookId, title } = file.book;
-    const message = file.status === 'done' ? t('outcome.done', { title }) : t('outcome.failed', { title });
+  /** Book Detail, the Reader and the list of downloads show a failure themselves, and a toast would cover it. */
+  function isFailureOnScreen(bookId: string): boolean {
+    if (pathname === '/my-books') return segment === 'downloaded';
+    return pathname === `/book/${bookId}` || pathname === `/reader/${bookId}`;
+  }
+
+  const announceOutcome = useEffectEvent(({ book: { id: bookId, title }, errorCode }: BookFile) => {
+    if (!errorCode) return AccessibilityInfo.announceForAccessibility(t('outcome.done', { title }));
+
+    const message = [t('outcome.failed', { title }), t(`error.${errorCode}`)].join('\n');
     const action = { label: t('common:actions.retry'), onPress: () => sendCommand({ type: 'resume', bookId }) };
-    // The Reader shows the failure of an open book itself. A toast is announced too.
-    if (file.status === 'failed' && !isOpen(file)) showToast({ message, action });
-    else AccessibilityInfo.announceForAccessibility(message);
+    // A toast is announced too.
+    if (isFailureOnScreen(bookId)) AccessibilityInfo.announceForAccessibility(message);
+    else showToast({ message, action });
   });
 
   const createNotification = useEffectEvent(

@@ -1,6 +1,6 @@
 import type { Book } from '@/lib/catalog/book';
 
-import type { BookFile } from './bookFile';
+import { getUsedBytes, type BookFile } from './bookFile';
 import { getPdfName, getStoredCoverName, getStoredThumbnailNames } from './fileNames';
 import type { FileStore } from './fileStore';
 
@@ -11,6 +11,8 @@ export interface LocalBook {
   pdfUri: string;
   coverUri: string | undefined;
   thumbnailSheetUris: string[];
+  /** Size of the PDF and its images. */
+  usedBytes: number;
 }
 
 export function getLocalBook({ getUri }: FileStore, file: BookFile): LocalBook {
@@ -20,5 +22,6 @@ export function getLocalBook({ getUri }: FileStore, file: BookFile): LocalBook {
     pdfUri: getUri(getPdfName(file)),
     coverUri: coverName && getUri(coverName),
     thumbnailSheetUris: getStoredThumbnailNames(file).map(getUri),
+    usedBytes: getUsedBytes(file),
   };
 }

@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
-import { pressButton } from '@/test/support/renderReader';
+import { pressButton } from '@/test/support/pressControl';
 
-import { setUpDownloadScreens } from './downloadsSteps';
+import { DOWNLOADS_PATH, expectAnnouncement, setUpDownloadScreens } from './downloadsSteps';
 
 const { app, renderScreen } = setUpDownloadScreens();
 let book;
@@ -17,20 +16,57 @@ it('announces a finished download to screen readers', async () => {
 
   await pressButton('Download');
 
-  await screen.findByRole('button', { name: 'Remove download' });
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('“Psalms” is downloaded');
+  await expectAnnouncement('“Psalms” is downloaded');
 });
 
-it('shows the reason for a failure and announces it', async () => {
-  app.server.setFault({ type: 'notFound' }, { pathPattern: book.pdfPath });
+it('announces a download that completes at once from the reading cache', async () => {
+  app.downloads.openBook(book);
+  await app.waitUntilSettled(book);
   await renderScreen('/book/psalms');
 
   await pressButton('Download');
 
-  expect(await screen.findByText("The file isn't in the library")).toBeVisible();
-  await waitFor(() =>
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("“Psalms” couldn't be downloaded"),
-  );
+  await expectAnnouncement('“Psalms” is downloaded');
+});
+
+it('announces what a new download is waiting for', async () => {
+  app.platform.network.setState({ isCellular: true });
+  await renderScreen('/book/psalms', { settings: { wifiOnly: true } });
+
+  await pressButton('Download');
+
+  await expectAnnouncement('Waiting for Wi-Fi');
+});
+
+describe('a failed download', () => {
+  const FAILURE_MESSAGE = "“Psalms” couldn't be downloaded\nThe file isn't in the library";
+
+  beforeEach(() => app.server.setFault({ type: 'notFound' }, { pathPattern: book.pdfPath }));
+
+  it('shows its reason and its remedy', async () => {
+    await renderScreen('/book/psalms');
+
+    await pressButton('Download');
+
+    expect(await screen.findByText("The file isn't in the library")).toBeVisible();
+    expect(screen.getByText('Refresh the library, then try again.')).toBeVisible();
+  });
+
+  it.each([
+    ['/book/psalms', 0],
+    [DOWNLOADS_PATH, 0],
+    ['/library', 1],
+  ])('is announced at %s with %d toasts', async (path, expectedToastCount) => {
+    app.platform.network.setState({ isConnected: false });
+    await app.downloads.requestDownloads([book]);
+    await renderScreen(path);
+    await screen.findAllByText('Psalms');
+
+    app.platform.network.setState({ isConnected: true });
+
+    await expectAnnouncement(FAILURE_MESSAGE);
+    expect(screen.queryAllByText(FAILURE_MESSAGE)).toHaveLength(expectedToastCount);
+  });
 });
 
 it('offers Download again after Cancel', async () => {
@@ -74,6 +110,15 @@ describe('a downloaded book', () => {
 
     expect(await screen.findByRole('button', { name: 'Remove download' })).toBeVisible();
     expect(await app.getStoredPdfHashes()).toEqual([book.sha256]);
+  });
+
+  it('counts its images and its unfinished update in the space that removal frees', async () => {
+    await app.stallMidTransfer(await app.publishUpdate(book));
+    await renderScreen('/book/psalms');
+
+    await pressButton('Remove download');
+
+    expect(await screen.findByText(/^This frees 575 KB/)).toBeVisible();
   });
 
   it('is removed after confirmation', async () => {

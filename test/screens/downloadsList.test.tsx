@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BookRow } from '@/components/catalog/BookRow';
 import { listInstalledBooks } from '@/lib/downloads/installedBookRepository';
 import { setFaultAfterFirstRange } from '@/test/support/downloadRequests';
-import { pressButton } from '@/test/support/renderReader';
+import { pressButton } from '@/test/support/pressControl';
 
 import { DOWNLOADS_PATH, setUpDownloadScreens } from './downloadsSteps';
 
@@ -108,6 +108,7 @@ describe('with two downloaded books', () => {
     await renderScreen(DOWNLOADS_PATH);
 
     expect(await screen.findByText('626 KB')).toBeVisible();
+    expect(screen.getAllByText('313 KB')).toHaveLength(2);
   });
 
   it('removes one from its menu after confirmation', async () => {

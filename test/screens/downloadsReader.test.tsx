@@ -2,9 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listInstalledBooks } from '@/lib/downloads/installedBookRepository';
 import { PDF_VIEWER_TEST_ID } from '@/test/fakes/pdfViewer';
-import { getViewer, pressButton } from '@/test/support/renderReader';
+import { pressButton } from '@/test/support/pressControl';
+import { getViewer } from '@/test/support/renderReader';
 
-import { setUpDownloadScreens } from './downloadsSteps';
+import { expectAnnouncement, setUpDownloadScreens } from './downloadsSteps';
 
 const { app, renderScreen } = setUpDownloadScreens();
 const findViewer = () => screen.findByTestId(PDF_VIEWER_TEST_ID);
@@ -23,8 +24,8 @@ it('shows the size of a book that it fetches over mobile data', async () => {
   expect(await screen.findByText('Using mobile data for this 312 KB book')).toBeVisible();
 });
 
-it('opens a book before its thumbnails have arrived', async () => {
-  app.server.setFault({ type: 'stall' }, { pathPattern: 'thumbnails' });
+it.each(['cover', 'thumbnails'])('opens a book while the request for its %s hangs', async (pathPattern) => {
+  app.server.setFault({ type: 'stall' }, { pathPattern });
 
   await renderScreen('/reader/psalms');
 
@@ -49,6 +50,14 @@ it('returns to Book Detail on Cancel', async () => {
   await pressButton('Cancel');
 
   expect(await screen.findByRole('button', { name: 'Download' })).toBeVisible();
+});
+
+it('announces why a book could not be fetched', async () => {
+  app.fileStore.setFreeByteCount(0);
+
+  await renderScreen('/reader/psalms');
+
+  await expectAnnouncement('Not enough storage');
 });
 
 it('opens the book on Retry after a failure', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/support/renderReader';
+import { pressButton } from '@/test/support/pressControl';
 
 import { setUpDownloadScreens } from './downloadsSteps';
 

@@ -3,11 +3,11 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useQueueCommand } from '@/hooks/downloads/useQueue';
 import type { TransferErrorCode } from '@/lib/downloads/transfer/transferError';
 
 import { openDownloads } from '../routes';
+import { GateError } from './GateError';
 
 export function FailedState({ bookId, errorCode }: { bookId: string; errorCode: TransferErrorCode }) {
   const { t } = useTranslation(['downloads', 'common']);
@@ -15,13 +15,13 @@ export function FailedState({ bookId, errorCode }: { bookId: string; errorCode: 
   const isDiskFull = errorCode === 'notEnoughStorage';
 
   return (
-    <EmptyState
+    <GateError
       icon={isDiskFull ? HardDrive : CloudAlert}
       title={t(`error.${errorCode}`)}
       message={t(`remedy.${errorCode}`)}
     >
       <Button label={t('common:actions.retry')} onPress={() => sendCommand({ type: 'resume', bookId })} />
       {isDiskFull && <Button label={t('shortage.manage')} variant="outline" onPress={openDownloads} />}
-    </EmptyState>
+    </GateError>
   );
 }

@@ -3,9 +3,10 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useBook } from '@/hooks/catalog/useBooks';
 import { useQueueCommand } from '@/hooks/downloads/useQueue';
+
+import { GateError } from './GateError';
 
 /** The file of an unpublished book cannot be fetched again, so it is left alone. */
 export function UnreadableState({ bookId }: { bookId: string }) {
@@ -14,7 +15,7 @@ export function UnreadableState({ bookId }: { bookId: string }) {
   const sendCommand = useQueueCommand();
 
   return (
-    <EmptyState icon={FileX} title={t('gate.unreadableTitle')} message={t('gate.annotationsSafe')}>
+    <GateError icon={FileX} title={t('gate.unreadableTitle')} message={t('gate.annotationsSafe')}>
       {book && (
         <Button
           label={t('actions.downloadAgain')}
@@ -22,6 +23,6 @@ export function UnreadableState({ bookId }: { bookId: string }) {
           onPress={() => sendCommand({ type: 'replaceOpenFile', book })}
         />
       )}
-    </EmptyState>
+    </GateError>
   );
 }

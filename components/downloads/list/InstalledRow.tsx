@@ -46,7 +46,7 @@ export function InstalledRow({ bookId, update }: InstalledRowProps) {
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   if (!installedBook) return null;
 
-  const { book } = installedBook;
+  const { book, usedBytes } = installedBook;
   const removeAction = { icon: Trash, isDestructive: true, onPress: () => setIsConfirmingRemoval(true) };
   const menuActions = [
     { label: t('actions.read'), icon: BookOpen, onPress: () => openReader(bookId) },
@@ -64,7 +64,7 @@ export function InstalledRow({ bookId, update }: InstalledRowProps) {
     <SwipeableRow action={{ label: t('common:actions.remove'), ...removeAction }}>
       <BookRow book={book} onPress={() => openBookDetail(bookId)} trailing={controls}>
         <AppText variant="secondary" color={update ? 'accent' : 'textSecondary'}>
-          {update ? t('update.available') : formatSize(book.fileSize)}
+          {update ? t('update.available') : formatSize(usedBytes)}
         </AppText>
         {isUnpublished && (
           <AppText variant="secondary" color="textSecondary">

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BookRow } from '@/components/catalog/BookRow';
 import { openBookDetail } from '@/components/navigation/routes';
@@ -7,7 +7,7 @@ import { usePendingDownload } from '@/hooks/downloads/useQueue';
 
 import { DownloadControls } from '../DownloadControls';
 import { DownloadProgress } from '../DownloadProgress';
-import { RetryDownloadButton } from '../RetryDownloadButton';
+import { DownloadRemedy } from '../DownloadRemedy';
 
 /** Subscribes to its own download, so progress renders no other row. */
 export function PendingRow({ bookId }: { bookId: string }) {
@@ -19,15 +19,11 @@ export function PendingRow({ bookId }: { bookId: string }) {
       <BookRow book={file.book} onPress={() => openBookDetail(bookId)} trailing={<DownloadControls file={file} />}>
         <DownloadProgress file={file} />
       </BookRow>
-      {file.status === 'failed' && (
-        <View style={styles.retry}>
-          <RetryDownloadButton book={file.book} />
-        </View>
-      )}
+      <DownloadRemedy file={file} style={styles.remedy} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  retry: { alignItems: 'flex-end', paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  remedy: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -1,8 +1,10 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useFreeBytes, useStorageUsage } from '@/hooks/downloads/useStorageUsage';
 import { useLocale } from '@/hooks/useLocale';
@@ -15,7 +17,7 @@ const STORAGE_KINDS = [
 ] as const;
 
 /** The space that the app uses, by kind, beside the free space. */
-export function StorageSummary() {
+export function StorageSummary({ hasChevron }: { hasChevron?: boolean }) {
   const { t } = useTranslation('downloads');
   const { formatSize } = useLocale().formatter;
   const { colors } = useTheme();
@@ -26,13 +28,16 @@ export function StorageSummary() {
 
   return (
     <Card style={styles.card}>
-      <View style={[styles.row, styles.totals]}>
-        <AppText variant="bodyStrong">{t('storage.used', { size: formatSize(usage.total) })}</AppText>
-        {freeBytes !== undefined && (
-          <AppText variant="secondary" color="textSecondary">
-            {t('storage.free', { size: formatSize(freeBytes) })}
-          </AppText>
-        )}
+      <View style={styles.header}>
+        <View style={[styles.row, styles.totals]}>
+          <AppText variant="bodyStrong">{t('storage.used', { size: formatSize(usage.total) })}</AppText>
+          {freeBytes !== undefined && (
+            <AppText variant="secondary" color="textSecondary">
+              {t('storage.free', { size: formatSize(freeBytes) })}
+            </AppText>
+          )}
+        </View>
+        {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" isDirectional />}
       </View>
       <View aria-hidden style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
         {usedKinds.map(({ name, color }) => (
@@ -63,7 +68,8 @@ export function StorageSummary() {
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.lg, rowGap: SPACING.xs },
-  totals: { justifyContent: 'space-between' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  totals: { flex: 1, justifyContent: 'space-between' },
   track: { flexDirection: 'row', gap: 2, height: 8, borderRadius: RADIUS.pill, overflow: 'hidden' },
   segment: { flexShrink: 1, minWidth: 8, borderRadius: RADIUS.pill },
   legendItem: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, maxWidth: '100%' },
