@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { useSyncCommand, useSyncState } from '@/hooks/sync/useSync';
+import { useSyncAnnouncements, useSyncCommand, useSyncState } from '@/hooks/sync/useSync';
 import { hasCloudAccount, isSyncActive, isSyncEnabled } from '@/lib/sync/syncStatus';
 
 import { LinkCodeCard } from './LinkCodeCard';
@@ -17,6 +17,7 @@ export function LinkCodePanel() {
   const { t } = useTranslation('sync');
   const { status } = useSyncState();
   const enableCommand = useSyncCommand('enableSync');
+  useSyncAnnouncements();
 
   if (!isSyncActive(status)) {
     const canEnable = hasCloudAccount(status) && !isSyncEnabled(status);

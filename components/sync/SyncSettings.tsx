@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@/components/ui/CardList';
 import { ListRow } from '@/components/ui/ListRow';
-import { useSyncState } from '@/hooks/sync/useSync';
+import { useSyncAnnouncements, useSyncState } from '@/hooks/sync/useSync';
 import { hasCloudAccount, isKeyProblem, isSyncActive } from '@/lib/sync/syncStatus';
 
 import { EraseSyncedDataRow } from './EraseSyncedDataRow';
@@ -16,6 +16,7 @@ export function SyncSettings() {
   const { t } = useTranslation('sync');
   const { status, hasEnrolled } = useSyncState();
   const canErase = isSyncActive(status) || (status === 'off' && hasEnrolled);
+  useSyncAnnouncements();
 
   return (
     <CardList>

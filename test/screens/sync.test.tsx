@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { createMemoryCloudAccount } from '@/dev/node/cloudAccount';
 import { convertDigits } from '@/lib/i18n/digits';
 import { formatLinkCode } from '@/lib/sync/linkCode';
 import { readSyncKey, writeSyncKey } from '@/lib/sync/syncKey';
 import { createFakeSyncServer } from '@/test/fakes/syncServer';
+import { pressButton } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 
 const SYNC_KEY = Uint8Array.from({ length: 32 }, (_, index) => index);
@@ -25,10 +26,6 @@ function renderScreen(path) {
 
 function getSyncSwitch() {
   return screen.getByRole('switch', { name: 'Cloud sync' });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function renderSyncedSettings() {
@@ -131,6 +128,38 @@ describe('Settings', () => {
     await pressButton('Delete');
 
     expect(await screen.findByText(/^Couldn't delete the synced data/)).toBeVisible();
+  });
+});
+
+describe('screen reader announcements', () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  const listAnnouncements = () => announce.mock.calls.flat();
+  const FAILURE_MESSAGE = 'Sync failed. Your changes are safe on this device.';
+
+  beforeEach(() => announce.mockClear());
+
+  it.each([
+    ['an automatic sync', ({ lifecycle }) => lifecycle.setState({ isForeground: true })],
+    ['"Sync now"', () => pressButton('Sync now')],
+  ])('include the failure of %s once', async (_description, startSync) => {
+    const platform = await renderSyncedSettings();
+    server.handleSyncRequest.mockRejectedValueOnce(new TypeError('Connection refused'));
+
+    await startSync(platform);
+
+    await screen.findByRole('button', { name: 'Retry' });
+    await waitFor(() => expect(listAnnouncements()).toEqual(['Everything is synced', FAILURE_MESSAGE]));
+  });
+
+  it('omit a sync that was interrupted by turning sync off', async () => {
+    await renderSyncedSettings();
+    server.handleSyncRequest.mockReturnValueOnce(new Promise(() => undefined));
+    await pressButton('Sync now');
+
+    fireEvent.press(await screen.findByRole('switch', { name: 'Syncing…' }));
+
+    await screen.findByRole('switch', { name: 'Cloud sync', checked: false });
+    expect(listAnnouncements()).not.toContain('Syncing…');
   });
 });
 
