@@ -63,6 +63,8 @@ const APP_CONFIG: ExpoConfig = {
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   plugins: [
+    // An app built with Xcode 27 crashes at launch without UIKit's scene life cycle. Expo SDK 58 has it by default.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // By default, a release build opens the router's developer page on pijom://_sitemap.
     ['expo-router', { sitemap: false }],
     // The app mirrors its own layout, which lets the language change without a restart.

@@ -29,6 +29,10 @@ describe('server address', () => {
   });
 });
 
+it('adopts the scene life cycle that the iOS 27 SDK requires', () => {
+  expect(getPluginOptions('expo-build-properties')).toEqual({ ios: { enableSceneSupport: true } });
+});
+
 it('declares every interface language and leaves mirroring to the app', () => {
   expect(getPluginOptions('expo-localization')).toEqual({ supportsRTL: false, supportedLocales: UI_LANGUAGES });
 });
