@@ -54,3 +54,6 @@ export const THEME_COLORS: Record<ThemeName, Colors> = {
 
 /** The colors of the app icon and of the lettering on typeset covers. */
 export const BRAND_COLORS = { gold: '#F3DFA6', burgundy: '#6B1F2A' } as const;
+
+/** Shows on any background, such as a white or black cover or a cover's tint. */
+export const TRANSLUCENT_OUTLINE_COLOR = '#8080802E';

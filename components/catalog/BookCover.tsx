@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
+import { TRANSLUCENT_OUTLINE_COLOR } from '@/constants/colors';
 import { SHADOW } from '@/constants/layout';
 import { useInstalledBook } from '@/hooks/downloads/useInstalledBooks';
 import { useServices } from '@/hooks/useServices';
@@ -44,6 +45,5 @@ const styles = StyleSheet.create({
   shadow: { boxShadow: SHADOW.raised },
   clip: { overflow: 'hidden' },
   spine: { position: 'absolute', top: 0, bottom: 0, start: 0, width: '4.5%' },
-  // Separates a white cover from a light background, and a black one from a dark background.
-  outline: { borderWidth: 1, borderColor: '#8080802E' },
+  outline: { borderWidth: 1, borderColor: TRANSLUCENT_OUTLINE_COLOR },
 });

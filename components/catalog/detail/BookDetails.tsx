@@ -1,7 +1,7 @@
 import BookX from 'lucide-react-native/icons/book-x';
 import SearchSlash from 'lucide-react-native/icons/search-slash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { BookAnnotations } from '@/components/annotations/BookAnnotations';
 import { BookActions } from '@/components/downloads/BookActions';
@@ -25,8 +25,13 @@ const MAX_COVER_WIDTH = 300;
 /** Left out of the height that sizes the cover, so that Read stays on a short phone's first screen. */
 const RESERVED_HEIGHT = 180;
 
+interface BookDetailsProps extends Pick<ScrollViewProps, 'onScroll'> {
+  book: Book;
+  isUnpublished: boolean;
+}
+
 /** The cover above the details on a phone, and beside them on a tablet. At large text, Read precedes the facts. */
-export function BookDetails({ book, isUnpublished }: { book: Book; isUnpublished: boolean }) {
+export function BookDetails({ book, isUnpublished, onScroll }: BookDetailsProps) {
   const { t } = useTranslation(['catalog', 'common']);
   const { width, height, isWide, isStacked } = useWindowLayout();
   const coverWidth = clampNumber(
@@ -39,7 +44,7 @@ export function BookDetails({ book, isUnpublished }: { book: Book; isUnpublished
   const position = readingState && getUnfinishedPosition(readingState, installedBook?.book ?? book);
 
   return (
-    <ScreenScrollView contentContainerStyle={isWide && styles.twoColumns}>
+    <ScreenScrollView contentContainerStyle={isWide && styles.twoColumns} scrollEventThrottle={16} onScroll={onScroll}>
       <View style={styles.cover}>
         <BookCover book={book} width={coverWidth} />
       </View>
