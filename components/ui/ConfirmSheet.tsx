@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/layout';
 import type { SheetBaseProps } from '@/context/SheetContext';
 
 import { AppText } from './AppText';
@@ -24,9 +26,15 @@ export function ConfirmSheet({ message, confirmLabel, isDestructive, onConfirm, 
 
   return (
     <Sheet {...sheetProps}>
-      <AppText color="textSecondary">{message}</AppText>
+      <AppText color="textSecondary" style={styles.message}>
+        {message}
+      </AppText>
       <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={confirmAction} />
       <Button label={t('actions.cancel')} variant="outline" onPress={sheetProps.onClose} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: SPACING.sm },
+});

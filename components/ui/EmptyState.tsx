@@ -4,9 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+/** In dp of unscaled text. Short lines keep centered text balanced. */
+const MAX_WIDTH = 330;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -19,10 +23,11 @@ interface EmptyStateProps {
 
 /** An empty, offline or error state. It fills and centers in its parent, which should scroll. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  const { fontScale } = useWindowLayout();
   const tintStyle = { backgroundColor: useTheme().colors.accentContainer };
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { maxWidth: MAX_WIDTH * fontScale }]}>
       <View style={styles.illustration}>
         <View style={[StyleSheet.absoluteFill, styles.halo, tintStyle]} />
         <View style={[styles.disc, tintStyle]}>
@@ -50,7 +55,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     width: '100%',
-    maxWidth: 400,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
@@ -58,5 +62,5 @@ const styles = StyleSheet.create({
   halo: { borderRadius: RADIUS.pill, opacity: 0.45 },
   disc: { padding: 26, borderRadius: RADIUS.pill },
   text: { alignSelf: 'stretch' },
-  actions: { gap: SPACING.sm, maxWidth: '100%', marginTop: SPACING.md },
+  actions: { gap: SPACING.sm, minWidth: 160, maxWidth: '100%', marginTop: SPACING.md },
 });

@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router';
+import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -12,8 +12,11 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 
 /** These offsets clear the tab bar and the Reader's taller toolbar. */
-const DEFAULT_BOTTOM_OFFSET = 76;
-const READER_BOTTOM_OFFSET = 124;
+const TAB_BAR_OFFSET = 76;
+const READER_TOOLBAR_OFFSET = 124;
+
+/** Below this width, in dp of unscaled text, the action wraps onto its own line. */
+const MIN_MESSAGE_WIDTH = 150;
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
@@ -25,11 +28,16 @@ interface ToastProps {
   onDismiss: () => void;
 }
 
+function getBottomOffset(routeSegment: string | undefined, isWide: boolean): number {
+  if (routeSegment === 'reader') return READER_TOOLBAR_OFFSET;
+  return routeSegment === '(tabs)' && !isWide ? TAB_BAR_OFFSET : SPACING.md;
+}
+
 export function Toast({ content, isAtTop, onDismiss }: ToastProps) {
   const { message, action } = content;
   const { colors } = useTheme();
-  const { insets } = useWindowLayout();
-  const bottomOffset = usePathname().startsWith('/reader/') ? READER_BOTTOM_OFFSET : DEFAULT_BOTTOM_OFFSET;
+  const { insets, isWide, fontScale } = useWindowLayout();
+  const bottomOffset = getBottomOffset(useSegments()[0], isWide);
   const positionStyle = isAtTop ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + bottomOffset };
 
   useEffect(() => {
@@ -50,7 +58,7 @@ export function Toast({ content, isAtTop, onDismiss }: ToastProps) {
         entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
         style={[styles.toast, { backgroundColor: colors.surfaceVariant }]}
       >
-        <AppText role="status" style={styles.message}>
+        <AppText role="status" style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
           {message}
         </AppText>
         {action && <Button label={action.label} variant="text" onPress={runAction} />}
