@@ -12,7 +12,7 @@ export function ResultSummary({ result }: { result: SearchResult }) {
   const truncationKey = result.isCountPartial ? 'results.truncatedAtLeast' : 'results.truncated';
 
   return (
-    <View role="status" aria-live="polite">
+    <View role="status" aria-live="polite" collapsable={false}>
       <AppText variant="secondary" color="textSecondary">
         {hitCount < count ? t(truncationKey, { hitCount, pageCount: count }) : t('results.pageCount', { count })}
       </AppText>

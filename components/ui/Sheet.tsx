@@ -16,6 +16,7 @@ import { SheetHeader } from './SheetHeader';
 
 const MAX_SHEET_WIDTH = 560;
 const TALL_SNAP_POINTS = ['90%'];
+const CLOSED_INDEX = -1;
 const ANIMATION_CONFIG = { duration: 250 };
 
 interface SheetProps extends SheetBaseProps {
@@ -32,14 +33,16 @@ export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose
   const { colors, themeName } = useTheme();
   const { insets } = useWindowLayout();
   const sheetRef = useRef<BottomSheet>(null);
-  const snapIndex = useSharedValue(-1);
+  const snapIndex = useSharedValue(CLOSED_INDEX);
   const backdropStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(snapIndex.get(), [-1, 0], [0, backdropOpacity], 'clamp'),
+    opacity: interpolate(snapIndex.get(), [CLOSED_INDEX, 0], [0, backdropOpacity], 'clamp'),
   }));
 
   function closeSheet() {
     Keyboard.dismiss();
-    sheetRef.current?.forceClose();
+    // The library omits `onClose` when a keyboard or layout change interrupts its closing animation.
+    if (snapIndex.get() === CLOSED_INDEX) onClose();
+    else sheetRef.current?.forceClose();
   }
 
   const registerSheet = useRequiredContext(SheetHostContext);
@@ -52,7 +55,8 @@ export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose
     <Portal>
       <View
         role="dialog"
-        aria-modal
+        // `View` does not map `aria-modal` to this.
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={closeSheet}
         style={StyleSheet.absoluteFill}

@@ -33,7 +33,11 @@ export function SwipeableRow({ action, children }: SwipeableRowProps) {
   const { colors } = useTheme();
   const revealSign = useLocale().direction === 'rtl' ? 1 : -1;
   const revealedWidth = useSharedValue(0);
-  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: revealSign * revealedWidth.get() }] }));
+  const rowStyle = useAnimatedStyle(() => ({
+    // At rest, an opaque row would cover the corners of its card's border on iOS.
+    backgroundColor: revealedWidth.get() > 0 ? colors.surface : 'transparent',
+    transform: [{ translateX: revealSign * revealedWidth.get() }],
+  }));
   const actionStyle = useAnimatedStyle(() => ({ opacity: Math.sign(revealedWidth.get()) }));
 
   const swipeGesture = Gesture.Pan()
@@ -63,7 +67,7 @@ export function SwipeableRow({ action, children }: SwipeableRowProps) {
         </Touchable>
       </Animated.View>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <Animated.View style={[{ backgroundColor: colors.surface }, rowStyle]}>{children}</Animated.View>
+        <Animated.View style={rowStyle}>{children}</Animated.View>
       </GestureDetector>
     </View>
   );

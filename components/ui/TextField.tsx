@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
@@ -14,6 +15,11 @@ interface TextFieldProps extends Omit<InputBoxProps, 'hasError'> {
 export function TextField({ errorMessage, ...inputProps }: TextFieldProps) {
   const { t } = useTranslation();
   const { label, value, maxLength } = inputProps;
+
+  // On a phone, the `alert` role announces nothing by itself.
+  useEffect(() => {
+    if (errorMessage !== undefined) AccessibilityInfo.announceForAccessibility(errorMessage);
+  }, [errorMessage]);
 
   return (
     <View style={styles.field}>

@@ -41,7 +41,7 @@ export function LibraryToolbar({ library }: { library: Library }) {
         <ActiveFilters library={library} />
         {library.books.length > 0 && (
           <View style={[styles.row, styles.summary]}>
-            <AppText variant="secondary" color="textSecondary" aria-live="polite">
+            <AppText variant="secondary" color="textSecondary" accessibilityLiveRegion="polite">
               {t('common:bookCount', { count: library.books.length })}
             </AppText>
             <SortButton value={library.sortOrder} onChange={library.setSortOrder} />
