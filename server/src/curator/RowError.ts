@@ -22,6 +22,10 @@ export class RowError extends Error {
 export class RowErrorCollector {
   readonly errors: RowError[] = [];
 
+  addError(error: RowError): void {
+    this.errors.push(error);
+  }
+
   /** Maps the items concurrently, in order, and omits those for which `mapItem` throws a `RowError`. */
   async mapRows<Item, Result>(items: Item[], mapItem: (item: Item) => Result | Promise<Result>): Promise<Result[]> {
     const results = await Promise.all(
@@ -30,7 +34,7 @@ export class RowErrorCollector {
           return [await mapItem(item)];
         } catch (error) {
           if (!(error instanceof RowError)) throw error;
-          this.errors.push(error);
+          this.addError(error);
           return [];
         }
       }),

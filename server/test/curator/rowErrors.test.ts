@@ -48,6 +48,22 @@ describe('a row with an error', () => {
     expect((await curator.getOnlyBook()).title).toBe('Psalms');
   });
 
+  it('has a message for each of its invalid cells', async () => {
+    const curator = await createTestCurator();
+
+    const { errors } = await curator.publishLines([`${HEADER},addedAt`, 'agpeya.pdf,,Author,Greek,Prayer,soon']);
+
+    expect(errors.map(({ column }) => column)).toEqual(['title', 'language', 'addedAt']);
+  });
+
+  it('counts as one failure if it has several invalid cells', async () => {
+    const curator = await createTestCurator();
+
+    const { output } = await curator.publishLines([HEADER, 'agpeya.pdf,,Author,Greek,Prayer']);
+
+    expect(output).toMatch(/^Failed +1$/m);
+  });
+
   it('fails together with the row that has the same id', async () => {
     const curator = await createTestCurator();
 
@@ -82,6 +98,18 @@ describe('a row with an error', () => {
     const { output } = await curator.publishLines([HEADER, AGPEYA_ROW], { isDryRun: true });
 
     expect(output).toContain('The PDF has more than 10,000 pages.');
+  });
+
+  it('is refused by a dry run if its PDF opens but lacks a page', async () => {
+    const damagedPdf = Buffer.from(
+      AGPEYA_PDF.toString('latin1').replace('/Pages\n/Count 2', '/Pages\n/Count 3'),
+      'latin1',
+    );
+    const curator = await createTestCurator({ 'agpeya.pdf': damagedPdf });
+
+    const { output } = await curator.publishLines([HEADER, AGPEYA_ROW], { isDryRun: true });
+
+    expect(output).toContain('agpeya.pdf: The file is damaged');
   });
 
   it('is not published if its PDF is overwritten during the run', async () => {

@@ -31,9 +31,9 @@ export async function loadSourceBooks(spreadsheetPath: string, collector: RowErr
   const limitConcurrency = pLimit(HASHING_CONCURRENCY);
   const rows = await readSpreadsheet(spreadsheetPath);
   const rowsById = groupByKey(rows, ({ cells }) => cells.id?.toLowerCase());
+  const validRows = rows.flatMap((row) => parseBookRow(row, collector) ?? []);
 
-  const sources = await collector.mapRows(rows, (spreadsheetRow) => {
-    const row = parseBookRow(spreadsheetRow);
+  const sources = await collector.mapRows(validRows, (row) => {
     const duplicate = row.id && findOtherRow(row, rowsById.get(row.id));
     if (duplicate) {
       throw new RowError(row, 'id', `Row ${duplicate.rowNumber} also has the id "${row.id}". Give each book its own.`);

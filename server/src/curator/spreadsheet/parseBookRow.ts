@@ -2,7 +2,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { BOOK_LANGUAGES } from '../../catalog/bookLanguage';
 import { BOOK_ID_PATTERN } from '../../catalog/bookProperties';
-import { RowError, type RowReference } from '../RowError';
+import { RowError, type RowErrorCollector, type RowReference } from '../RowError';
 import type { Column } from './columns';
 import { formatDate, parseDateCandidates } from './dates';
 import { parseLanguage } from './parseLanguage';
@@ -83,16 +83,20 @@ const cellsSchema = z.object({
 
 export type BookRow = RowReference & z.output<typeof cellsSchema>;
 
-/** Throws a `RowError` for the first invalid cell. */
-export function parseBookRow({ rowNumber, cells, overflowText }: SpreadsheetRow): BookRow {
+/** Returns undefined for an invalid row, and adds an error to `collector` for each of its invalid cells. */
+export function parseBookRow(
+  { rowNumber, cells, overflowText }: SpreadsheetRow,
+  collector: RowErrorCollector,
+): BookRow | undefined {
   const reference = { rowNumber, file: cells.file ?? '' };
   if (overflowText) {
     const remedy = 'Put quotation marks around text that contains a comma.';
-    throw new RowError(reference, undefined, `"${overflowText}" is beyond the last column. ${remedy}`);
+    collector.addError(new RowError(reference, undefined, `"${overflowText}" is beyond the last column. ${remedy}`));
+    return undefined;
   }
 
   const { data, error } = cellsSchema.safeParse(cells);
   if (data) return { ...data, rowNumber };
-  const [issue] = error.issues;
-  throw new RowError(reference, issue?.path[0] as Column, issue?.message ?? error.message);
+  for (const issue of error.issues) collector.addError(new RowError(reference, issue.path[0] as Column, issue.message));
+  return undefined;
 }
