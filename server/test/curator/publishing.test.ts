@@ -9,7 +9,7 @@ import { FileStorage } from '../../src/files/FileStorage';
 import { createPdf } from '../createPdf';
 import { AGPEYA_PDF, AGPEYA_ROW, createTestCurator, HEADER, PSALMS_ROW } from '../support/createTestCurator';
 import { scanPage } from '../support/testPdfs';
-import { startTestServer } from '../support/testResources';
+import { createTestDirectory, startTestServer } from '../support/testResources';
 
 async function publishAndServe() {
   const curator = await createTestCurator();
@@ -171,7 +171,13 @@ describe('a repeated run', () => {
 
     await curator.publishLines([HEADER, PSALMS_ROW, AGPEYA_ROW], { onProgress });
 
-    const expectedProgress = { completedBookCount: 1, bookCount: 1, completedPageCount: 2, pageCount: 2 };
+    const expectedProgress = {
+      completedBookCount: 1,
+      bookCount: 1,
+      completedPageCount: 2,
+      pageCount: 2,
+      remainingMs: 0,
+    };
     expect(onProgress).toHaveBeenLastCalledWith(expectedProgress);
   });
 });
@@ -184,6 +190,27 @@ describe('a storage directory that cannot be written', () => {
     const result = curator.publishLines([HEADER, AGPEYA_ROW], { storage });
 
     await expect(result).rejects.toThrow(/The books cannot be stored .* STORAGE_DIRECTORY/);
+  });
+});
+
+describe('the warning about STORAGE_DIRECTORY', () => {
+  it('is shown if the directory lacks a published book', async () => {
+    const curator = await createTestCurator();
+    await curator.publishLines([HEADER, AGPEYA_ROW]);
+    const storage = new FileStorage(await createTestDirectory());
+
+    const { output } = await curator.publishLines([HEADER, PSALMS_ROW], { storage });
+
+    expect(output).toContain(`${storage.directory} lacked the files of 1 of the 1 published books.`);
+  });
+
+  it('is not shown for a new library or a complete one', async () => {
+    const curator = await createTestCurator();
+
+    const firstRun = await curator.publishLines([HEADER, AGPEYA_ROW]);
+    const secondRun = await curator.publishLines([HEADER, PSALMS_ROW]);
+
+    expect(firstRun.output + secondRun.output).not.toContain('STORAGE_DIRECTORY');
   });
 });
 

@@ -41,12 +41,13 @@ export function formatReport(report: PublishReport, isDryRun: boolean): string {
     ...formatSection(updatedLabel, updatedLines),
     ...formatSection('Not searchable', textProblemLines),
     ...formatSection('Failed', errors.map(describeError)),
+    ...formatSection('Warning', report.warnings),
     ...(isDryRun ? ['This was a dry run. Nothing was changed.'] : []),
     ...formatTable([
       [addedLabel, addedLines.length],
       [updatedLabel, updatedLines.length],
       ['Unchanged', filterBooks('unchanged').length],
-      ['Failed', errors.length],
+      ['Failed', new Set(errors.map(({ row }) => row.rowNumber)).size],
       ['Not searchable', textProblemLines.length],
     ]),
   ].join('\n');

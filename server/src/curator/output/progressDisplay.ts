@@ -9,7 +9,6 @@ const MS_PER_MINUTE = 60_000;
 /** Shows progress on one line of a terminal, or as occasional lines if `stream` is redirected. */
 export function createProgressDisplay(stream: NodeJS.WriteStream) {
   const intervalMs = stream.isTTY ? TERMINAL_INTERVAL_MS : LOG_INTERVAL_MS;
-  let startTime: number | undefined;
   let lastWriteTime: number | undefined;
 
   const clearProgress = (): void => {
@@ -20,19 +19,19 @@ export function createProgressDisplay(stream: NodeJS.WriteStream) {
 
   const showProgress = (progress: PublishProgress): void => {
     const now = performance.now();
-    startTime ??= now;
-    if (now - (lastWriteTime ?? startTime) < intervalMs) return;
+    lastWriteTime ??= now;
+    if (now - lastWriteTime < intervalMs) return;
     lastWriteTime = now;
     clearProgress();
-    stream.write(formatProgress(progress, now - startTime) + (stream.isTTY ? '' : '\n'));
+    stream.write(formatProgress(progress) + (stream.isTTY ? '' : '\n'));
   };
 
   return { showProgress, clearProgress };
 }
 
-export function formatProgress(progress: PublishProgress, elapsedMs: number): string {
+export function formatProgress(progress: PublishProgress): string {
   const { completedBookCount, bookCount, completedPageCount, pageCount } = progress;
-  const timeLeft = formatDuration((elapsedMs / completedPageCount) * (pageCount - completedPageCount));
+  const timeLeft = formatDuration(progress.remainingMs);
   return `${completedBookCount} of ${bookCount} books, ${completedPageCount} of ${pageCount} pages, ${timeLeft} left`;
 }
 

@@ -1,11 +1,13 @@
 import pLimit from 'p-limit';
 import { listBooks, saveBook } from '../../catalog/catalogRepository';
+import type { BookRecord } from '../../catalog/catalogTables';
 import type { Library } from '../library';
 import type { PdfWorkerClient } from '../PdfWorkerClient';
 import { RowErrorCollector, type RowError } from '../RowError';
 import { listContentHashes, type StoredContent } from '../storedContent';
 import { BookMatcher } from './BookMatcher';
 import { checkPlan, type CheckedPlan } from './checkPlan';
+import { listStorageWarnings } from './listStorageWarnings';
 import { loadSourceBooks } from './loadSourceBooks';
 import { planBook, type OcrMode } from './planBook';
 import { ProgressTracker, type PublishProgress } from './ProgressTracker';
@@ -22,13 +24,16 @@ export interface PublishOptions extends Library {
 export interface PublishReport {
   books: CheckedPlan[];
   errors: RowError[];
+  warnings: string[];
 }
 
 /** Publishes every valid row. Each book is committed on its own, so an interrupted run keeps the finished ones. */
 export async function publishSpreadsheet(options: PublishOptions): Promise<PublishReport> {
   const collector = new RowErrorCollector();
-  const plans = await planSpreadsheet(options, collector);
-  if (options.isDryRun) return { books: plans, errors: collector.errors };
+  const existingBooks = await listBooks(options.database);
+  const warnings = listStorageWarnings(options.storage, existingBooks);
+  const plans = await planSpreadsheet(options, existingBooks, collector);
+  if (options.isDryRun) return { books: plans, errors: collector.errors, warnings };
 
   // A long book that started last would leave the other threads idle.
   const longestFirst = plans.toSorted((first, second) => second.pendingPageCount - first.pendingPageCount);
@@ -41,13 +46,16 @@ export async function publishSpreadsheet(options: PublishOptions): Promise<Publi
     await serializeCommits(() => commitBook(plan, content, options));
     return { ...plan, textStatus: content.textStatus };
   });
-  return { books, errors: collector.errors };
+  return { books, errors: collector.errors, warnings };
 }
 
-async function planSpreadsheet(options: PublishOptions, collector: RowErrorCollector): Promise<CheckedPlan[]> {
-  const { database, storage, pdfWorkers, spreadsheetPath, ocrMode } = options;
+async function planSpreadsheet(
+  options: PublishOptions,
+  books: BookRecord[],
+  collector: RowErrorCollector,
+): Promise<CheckedPlan[]> {
+  const { storage, pdfWorkers, spreadsheetPath, ocrMode } = options;
   const startedAt = new Date();
-  const books = await listBooks(database);
   const sources = await loadSourceBooks(spreadsheetPath, collector);
   const matcher = new BookMatcher(sources, books);
   const matches = await collector.mapRows(sources, (source) => matcher.matchBook(source));
