@@ -10,7 +10,7 @@ import { getErrorCode, getErrorMessage } from './errorDetails';
 /** Runs the command named in `process.argv`. A failure prints one message and sets exit code 1. */
 export async function runProgram(program: Command): Promise<void> {
   try {
-    await program.showHelpAfterError().parseAsync();
+    await program.parseAsync();
   } catch (error) {
     console.error(describeFailure(unwrapQueryError(error)));
     process.exitCode = 1;

@@ -52,12 +52,13 @@ async function runPublishCommand(typedPath: string, flags: { dryRun: boolean; oc
   if (report.errors.length > 0) process.exitCode = 1;
 }
 
-const program = new Command('curator').description('Publishes books to the Pijom library');
+const program = new Command('curator').description('Publishes books to the Pijom library').showHelpAfterError();
 
 program
   .command('publish')
   .description('add or update the books that a spreadsheet lists')
   .argument('<spreadsheetPath>', '.xlsx or .csv file with the columns file, title, author, language and category')
+  .addHelpText('after', '\nPut quotation marks around a path that has spaces: "Church books.xlsx"')
   .addOption(
     new Option('--dry-run', 'check everything and list what would change, without changing it')
       .default(false)

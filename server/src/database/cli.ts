@@ -14,7 +14,9 @@ async function finishRestore(database: Database): Promise<void> {
   });
 }
 
-const program = new Command('database').description('Administers the database named in DATABASE_URL');
+const program = new Command('database')
+  .description('Administers the database named in DATABASE_URL')
+  .showHelpAfterError();
 
 program
   .command('create')

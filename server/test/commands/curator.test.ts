@@ -38,6 +38,14 @@ describe('curator publish', () => {
     expect(exitCode).toBe(1);
   });
 
+  it('explains quotation marks when the path has a space', async () => {
+    const { runCommand } = await prepareCommand([AGPEYA_ROW]);
+
+    const { output } = await runCommand(['publish', 'Church', 'books.csv']);
+
+    expect(output).toContain('Put quotation marks around a path that has spaces');
+  });
+
   it('changes nothing when --dry-run is passed to npm without "--"', async () => {
     const { database, environment, sourceDirectory } = await prepareCommand([AGPEYA_ROW]);
     const command = `npm --prefix "${SERVER_DIRECTORY}" run curator publish books.csv --dry-run`;
