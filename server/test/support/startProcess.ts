@@ -11,9 +11,13 @@ export const TYPESCRIPT_ARGUMENTS = ['--import', './scripts/registerTsx.js'];
 /** Leaves time for a process to start on a busy machine. */
 export const WAIT_OPTIONS = { timeout: 90_000 };
 
-/** Starts Node.js in the server's directory, and kills it at the end of the test if it is still running. */
-export function startProcess(nodeArguments: string[], environment: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, nodeArguments, {
+/** Starts `executable` in the server's directory, and kills it at the end of the test if it is still running. */
+export function startProcess(
+  commandArguments: string[],
+  environment: NodeJS.ProcessEnv,
+  executable = process.execPath,
+) {
+  const child = spawn(executable, commandArguments, {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...environment },
   });
