@@ -1,33 +1,45 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBooks } from '@/hooks/catalog/useBooks';
 import { useServices } from '@/hooks/useServices';
 import { listAnnotatedBooks } from '@/lib/annotations/annotatedBookRepository';
 import { groupAnnotationsByBook, type AnnotationGroup } from '@/lib/annotations/annotationGroups';
 import { formatAnnotationExport } from '@/lib/annotations/formatAnnotationExport';
+import type { BookSummary } from '@/lib/catalog/book';
+import { getBooks } from '@/lib/catalog/catalogRepository';
 
 import { useAnnotations } from './useAnnotations';
 
-/** Returns every bookmark and note by book; `undefined` while they load. */
-export function useAnnotationGroups(): AnnotationGroup[] | undefined {
-  const { userDatabase } = useServices();
-  const annotations = useAnnotations();
+/** Both lists change together, so a book whose catalog entry is still loading does not count as unpublished. */
+function useAnnotatedBooks() {
+  const { userDatabase, libraryDatabase } = useServices();
   const { data: annotatedBooks } = useQuery({
     queryKey: ['annotatedBooks'],
     queryFn: () => listAnnotatedBooks(userDatabase),
   });
-  const { data: publishedBooks } = useBooks(annotatedBooks?.map((book) => book.id));
 
-  return useMemo(
-    () =>
-      annotations &&
-      annotatedBooks &&
-      publishedBooks &&
-      groupAnnotationsByBook(annotations, annotatedBooks, publishedBooks),
-    [annotations, annotatedBooks, publishedBooks],
-  );
+  async function loadBookLists(books: BookSummary[]) {
+    const bookIds = books.map((book) => book.id);
+    return { annotatedBooks: books, publishedBooks: await getBooks(libraryDatabase, bookIds) };
+  }
+
+  return useQuery({
+    queryKey: ['catalog', 'annotatedBooks', annotatedBooks],
+    queryFn: annotatedBooks ? () => loadBookLists(annotatedBooks) : skipToken,
+    placeholderData: keepPreviousData,
+  }).data;
+}
+
+/** Returns every bookmark and note by book; `undefined` while they load. */
+export function useAnnotationGroups(): AnnotationGroup[] | undefined {
+  const annotations = useAnnotations();
+  const bookLists = useAnnotatedBooks();
+
+  return useMemo(() => {
+    if (!annotations || !bookLists) return undefined;
+    return groupAnnotationsByBook(annotations, bookLists.annotatedBooks, bookLists.publishedBooks);
+  }, [annotations, bookLists]);
 }
 
 export function useShareAnnotations(): (groups: AnnotationGroup[]) => void {
