@@ -7,6 +7,7 @@ import { setFavorite } from '@/lib/annotations/favoriteRepository';
 import { listNotes, saveNote } from '@/lib/annotations/noteRepository';
 import { createCoreServices } from '@/lib/coreServices';
 import { createTestPlatform } from '@/test/fakes/platform';
+import { pressButton } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { seedCatalog } from '@/test/support/seedCatalog';
 import { stripIsolates } from '@/test/support/stripIsolates';
@@ -36,7 +37,6 @@ const renderPath = (path, settings?) =>
     path,
     settings,
   });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const listNoteTexts = async () => (await listNotes(services.userDatabase)).map((note) => note.text);
 
 describe('the note editor', () => {
@@ -52,7 +52,7 @@ describe('the note editor', () => {
     expect(await screen.findByText('5 / 2000')).toBeVisible();
   });
 
-  it('explains why blank text is not saved', async () => {
+  it('shows a validation error for blank text', async () => {
     await typeNote('  ');
 
     await pressButton('Save');
@@ -100,7 +100,7 @@ describe('the note editor', () => {
 });
 
 describe('bookmarks', () => {
-  it('explains the limit', async () => {
+  it('shows a toast at the limit', async () => {
     for (let page = 1; page <= MAX_BOOKMARKS_PER_BOOK; page++) await toggleBookmark(services, book, page);
     await renderPath('/reader/psalms?page=600');
 
@@ -139,7 +139,7 @@ describe('bookmarks', () => {
   });
 });
 
-it('says so when a favorite cannot be stored', async () => {
+it('shows an error toast when a favorite cannot be stored', async () => {
   await renderPath('/book/psalms');
   await services.userDatabase.runScript('PRAGMA query_only = ON');
 

@@ -3,9 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { FaultServer } from '@/dev/fault-server';
 import { saveLastPage } from '@/lib/reading/readingStateRepository';
 import { createTestServices } from '@/test/fakes/platform';
+import { pressButton, pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 
-import { expectTitles, pressControl, startCatalogServer } from './catalogSteps';
+import { expectTitles, startCatalogServer } from './catalogSteps';
 
 let server: FaultServer;
 
@@ -44,7 +45,7 @@ it("replaces the Library's earlier search when the same author is pressed again"
   await pressControl('link', 'Nitria Press');
   fireEvent.changeText(await screen.findByLabelText('Title or author'), 'coeur');
   await expectTitles(['La prière du cœur']);
-  await pressControl('button', 'La prière du cœur, Nitria Press');
+  await pressButton('La prière du cœur, Nitria Press');
 
   await pressControl('link', 'Nitria Press');
 
@@ -55,7 +56,7 @@ it("replaces the Library's author filter when a category is pressed", async () =
   await renderBookDetail('incarnation');
   await pressControl('link', 'Nitria Press');
   await expectTitles(['On the Incarnation', 'La prière du cœur']);
-  await pressControl('button', 'On the Incarnation, Nitria Press');
+  await pressButton('On the Incarnation, Nitria Press');
 
   await pressControl('link', 'Church Fathers');
 
@@ -71,13 +72,13 @@ it('shows the reading position within the current page count', async () => {
   expect(await screen.findByText('Page 37 of 240')).toBeVisible();
 });
 
-it('says when a book has no searchable text', async () => {
+it('shows a notice when a book has no searchable text', async () => {
   await renderBookDetail('icons');
 
   expect(await screen.findByText('This book has no searchable text')).toBeVisible();
 });
 
-it('says that a book outside the catalog is no longer available', async () => {
+it('shows the unavailable state for a book outside the catalog', async () => {
   await renderBookDetail('withdrawn');
 
   expect(await screen.findByRole('heading', { name: 'Book no longer available' })).toBeVisible();
@@ -85,7 +86,7 @@ it('says that a book outside the catalog is no longer available', async () => {
 
 it('still offers to read an unpublished book that is downloaded', async () => {
   const platform = await renderBookDetail('incarnation');
-  await pressControl('button', 'Download');
+  await pressButton('Download');
   await screen.findByRole('button', { name: 'Remove download' });
   screen.unmount();
   server.unpublishBook('incarnation');

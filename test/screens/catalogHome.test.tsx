@@ -7,9 +7,10 @@ import type { FaultServer } from '@/dev/fault-server';
 import { refreshCatalog } from '@/lib/catalog/refreshCatalog';
 import { saveLastPage } from '@/lib/reading/readingStateRepository';
 import { createTestServices } from '@/test/fakes/platform';
+import { pressButton } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 
-import { ALL_TITLES, expectTitles, pressControl, startCatalogServer } from './catalogSteps';
+import { ALL_TITLES, expectTitles, startCatalogServer } from './catalogSteps';
 
 let server: FaultServer;
 let services;
@@ -29,14 +30,14 @@ function pullToRefresh() {
 }
 
 describe('on the first launch', () => {
-  it('shows Newly Added and hides the empty shelves', async () => {
+  it('shows only the Newly Added shelf', async () => {
     await renderApp(services);
 
     await expectTitles(ALL_TITLES);
     expect(screen.queryByRole('heading', { name: /Continue Reading|Recently Viewed/ })).toBeNull();
   });
 
-  it('loads by itself when an offline device reconnects', async () => {
+  it('loads automatically when an offline device reconnects', async () => {
     services.network.setState({ isConnected: false });
     await renderApp(services);
     await screen.findByRole('heading', { name: 'Connect once to load the library' });
@@ -51,7 +52,7 @@ describe('on the first launch', () => {
     await renderApp(services);
     await screen.findByRole('heading', { name: "The library isn't responding" });
 
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     await expectTitles(ALL_TITLES);
   });
@@ -64,7 +65,7 @@ describe('on the first launch', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   });
 
-  it('says so when the library has no books', async () => {
+  it('shows the empty state when the catalog has no books', async () => {
     for (const { id } of [...server.books]) server.unpublishBook(id);
 
     await renderApp(services);
@@ -129,7 +130,7 @@ describe('with a cached catalog', () => {
     await renderApp(services);
     const navigate = jest.spyOn(router, 'navigate').mockImplementation();
 
-    await pressControl('button', 'Continue reading On the Incarnation, page 37 of 240');
+    await pressButton('Continue reading On the Incarnation, page 37 of 240');
 
     expect(navigate).toHaveBeenCalledWith({ pathname: '/reader/[bookId]', params: { bookId: 'incarnation' } });
   });
@@ -150,7 +151,7 @@ describe('with a cached catalog', () => {
   it('continues in the downloaded version of a shortened book', async () => {
     await saveLastPage(services.userDatabase, server.books[0], 200);
     await renderApp({ ...services, path: '/book/incarnation' });
-    await pressControl('button', 'Download');
+    await pressButton('Download');
     await screen.findByRole('button', { name: 'Remove download' });
     screen.unmount();
     server.publishBook({ id: 'incarnation', title: 'Abridged', pageCount: 100 });

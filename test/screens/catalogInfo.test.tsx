@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FaultServer } from '@/dev/fault-server';
+import { pressButton } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 
-import { pressControl, startCatalogServer } from './catalogSteps';
+import { startCatalogServer } from './catalogSteps';
 
 let server: FaultServer;
 
@@ -24,7 +25,7 @@ it('refreshes the catalog when its row in Settings is pressed', async () => {
   await screen.findByText('Catalog version 4');
   server.publishBook({ id: 'psalmody' });
 
-  await pressControl('button', 'Catalog version 4');
+  await pressButton('Catalog version 4');
 
   expect(await screen.findByText('Catalog version 5')).toBeVisible();
 });

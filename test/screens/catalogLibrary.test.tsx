@@ -2,9 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import type { FaultServer } from '@/dev/fault-server';
+import { pressButton, pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 
-import { ALL_TITLES, expectTitles, pressControl, startCatalogServer } from './catalogSteps';
+import { ALL_TITLES, expectTitles, startCatalogServer } from './catalogSteps';
 
 let server: FaultServer;
 
@@ -35,7 +36,7 @@ it('restores every book from "No books match"', async () => {
   fireEvent.changeText(screen.getByLabelText('Title or author'), 'pachomios');
   await screen.findByRole('heading', { name: 'No books match' });
 
-  await pressControl('button', 'Clear filters');
+  await pressButton('Clear filters');
 
   await expectTitles(ALL_TITLES);
 });
@@ -43,7 +44,7 @@ it('restores every book from "No books match"', async () => {
 it('sorts by title, ignoring articles', async () => {
   await renderLibrary();
 
-  await pressControl('button', 'Sort by: Date added');
+  await pressButton('Sort by: Date added');
   await pressControl('radio', 'Title');
 
   await expectTitles(['Coptic Icons', 'The Life of Antony', 'On the Incarnation', 'La prière du cœur']);
@@ -52,7 +53,7 @@ it('sorts by title, ignoring articles', async () => {
 it('lists each category once, translated and counted', async () => {
   await renderLibrary({ settings: { uiLanguage: 'nl' } });
 
-  await pressControl('button', 'Categorie');
+  await pressButton('Categorie');
 
   const options = await screen.findAllByRole('checkbox');
   expect(options).toHaveLength(3);
@@ -62,17 +63,17 @@ it('lists each category once, translated and counted', async () => {
 it('filters by the options that are checked in a sheet', async () => {
   await renderLibrary();
 
-  await pressControl('button', 'Author');
+  await pressButton('Author');
   await pressControl('checkbox', 'Pharos Press');
   await pressControl('checkbox', 'Scetis Press');
-  await pressControl('button', 'Show 2 books');
+  await pressButton('Show 2 books');
 
   await expectTitles(['The Life of Antony', 'Coptic Icons']);
 });
 
 it('searches the list of authors', async () => {
   await renderLibrary();
-  await pressControl('button', 'Author');
+  await pressButton('Author');
 
   fireEvent.changeText(await screen.findByLabelText('Search authors'), 'NITR');
 
@@ -83,7 +84,7 @@ it('removes a filter through its chip', async () => {
   await renderApp({ path: '/library?language=fr', serverUrl: server.url });
   await expectTitles(['La prière du cœur']);
 
-  await pressControl('button', 'Remove filter French');
+  await pressButton('Remove filter French');
 
   await expectTitles(ALL_TITLES);
 });

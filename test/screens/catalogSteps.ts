@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { startFaultServer, type BookInput, type FaultServer } from '@/dev/fault-server';
 
@@ -43,8 +43,4 @@ function getTitles(container) {
 
 export function expectTitles(expectedTitles: string[], container = screen) {
   return waitFor(() => expect(getTitles(container)).toEqual(expectedTitles));
-}
-
-export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }

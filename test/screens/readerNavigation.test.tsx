@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createFakePdfViewer } from '@/test/fakes/pdfViewer';
-import { adjustSlider, getViewer, pressButton, setUpReader } from '@/test/support/renderReader';
+import { pressButton } from '@/test/support/pressControl';
+import { adjustSlider, getViewer, setUpReader } from '@/test/support/renderReader';
 
 const renderReader = setUpReader();
 
@@ -22,7 +23,7 @@ describe('go to page', () => {
     expect(getViewer()).toHaveProp('page', 37);
   });
 
-  it.each(['', '0', '241', '3.5'])('names the range for "%s"', async (input) => {
+  it.each(['', '0', '241', '3.5'])('shows the range error for "%s"', async (input) => {
     await renderReader();
 
     await submitPageInput(input);
@@ -62,14 +63,21 @@ describe('contents', () => {
     expect(screen.getByRole('button', { name: /current chapter$/ })).toHaveTextContent(/^The image restored/);
   });
 
-  it('jumps to a chapter and names it in the toolbar', async () => {
+  it('jumps to a chapter', async () => {
     await renderReader({ PdfViewer });
     await pressButton('Contents');
 
     await pressButton('The Divine Dilemma, page 37');
 
     expect(getViewer()).toHaveProp('page', 37);
-    expect(screen.getByText('The Divine Dilemma')).toBeVisible();
+  });
+
+  it('shows the current chapter in the toolbar', async () => {
+    await renderReader({ PdfViewer });
+
+    fireEvent(getViewer(), 'pageChange', 37);
+
+    expect(await screen.findByText('The Divine Dilemma')).toBeVisible();
   });
 });
 

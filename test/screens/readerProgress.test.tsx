@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { listReadingStates } from '@/lib/reading/readingStateRepository';
-import { getViewer, pressButton, setUpReader } from '@/test/support/renderReader';
+import { pressButton } from '@/test/support/pressControl';
+import { getViewer, setUpReader } from '@/test/support/renderReader';
 
 const renderReader = setUpReader();
 
@@ -28,7 +29,7 @@ it('resumes at a page that was turned just before leaving the Reader', async () 
   expect(getViewer()).toHaveProp('page', 2);
 });
 
-it('records an opening without a page turn, and leaves updatedAt alone', async () => {
+it('sets only lastOpenedAt when no page is turned', async () => {
   const platform = await renderReader();
 
   await pressButton('Back');

@@ -5,10 +5,10 @@ import { listBookFiles } from '@/lib/downloads/bookFileRepository';
 import { MILLISECONDS_PER_DAY } from '@/lib/units';
 import { PDF_VIEWER_TEST_ID } from '@/test/fakes/pdfViewer';
 import { createTestPlatform } from '@/test/fakes/platform';
+import { pressButton } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { waitUntil } from '@/test/support/waitUntil';
 
-import { pressControl } from './catalogSteps';
 import { startSearchServer, typeQuery } from './searchSteps';
 
 let server;
@@ -54,17 +54,17 @@ describe('Search tab', () => {
   it('finishes indexing after Pause and Resume', async () => {
     setTextFault('stall');
     await renderPath('/search');
-    await pressControl('button', 'Pause');
+    await pressButton('Pause');
     await screen.findByText('Indexing is paused');
     server.clearFaults();
 
-    await pressControl('button', 'Resume');
+    await pressButton('Resume');
     await typeQuery('humility');
 
     expect(await screen.findByText('Page 2')).toBeVisible();
   });
 
-  it('gives the download size on mobile data, with nothing indexed', async () => {
+  it('stops on mobile data and shows the download size', async () => {
     network.setState({ isCellular: true });
 
     await renderPath('/search');
@@ -78,12 +78,12 @@ describe('Search tab', () => {
     await renderPath('/search');
     await typeQuery('humility');
 
-    await pressControl('button', 'Continue');
+    await pressButton('Continue');
 
     expect(await screen.findByText('Page 2')).toBeVisible();
   });
 
-  it('stops above 500 MB of index and gives the size of the rest', async () => {
+  it('stops above 500 MB of index and shows the remaining size', async () => {
     await renderPath('/search', { openDatabase: createSizedDatabaseOpener(501e6) });
 
     expect(await screen.findByText('The search index has reached 500 MB')).toBeVisible();
@@ -94,12 +94,12 @@ describe('Search tab', () => {
     await renderPath('/search', { openDatabase: createSizedDatabaseOpener(501e6) });
     await typeQuery('humility');
 
-    await pressControl('button', 'Continue');
+    await pressButton('Continue');
 
     expect(await screen.findByText('Page 2')).toBeVisible();
   });
 
-  it('stops on a full disk and continues on return to the foreground with free space', async () => {
+  it('continues after a full disk on return to the foreground with free space', async () => {
     const { fileStore, lifecycle } = createTestPlatform();
     fileStore.setFreeByteCount(0);
     await renderPath('/search', { fileStore, lifecycle });
@@ -112,45 +112,45 @@ describe('Search tab', () => {
     expect(await screen.findByText('Page 2')).toBeVisible();
   });
 
-  it('says that the server is unreachable and continues on Retry', async () => {
+  it('continues on Retry after the server was unreachable', async () => {
     for (const id of 'abcde') server.publishBook({ id });
     server.setFault({ type: 'unavailable' }, { pathPattern: 'text.json' });
     await renderPath('/search');
     await screen.findByText("The library can't be reached");
     server.clearFaults();
 
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
     await typeQuery('humility');
 
     expect(await screen.findByText('Page 2')).toBeVisible();
   });
 
-  it('offers the hits of a new edition that replaced those being read', async () => {
+  it('offers the hits of a new version that replaced those being read', async () => {
     await renderPath('/search');
     await typeQuery('es');
     await screen.findByRole('button', { name: /Sayings/ });
-    await pressControl('button', 'Show the first 20');
+    await pressButton('Show the first 20');
     server.publishBook({ id: 'sayings', title: 'Sayings', fileSize: 2000, pageTexts: ['Desert', 'Stillness'] });
 
     refreshStaleCatalog();
-    await pressControl('button', 'Update results');
+    await pressButton('Update results');
 
     expect(await screen.findByText(/^Showing 22 of 27/)).toBeVisible();
   });
 
-  it('counts a failed book and indexes it on Retry', async () => {
+  it('indexes a failed book on Retry', async () => {
     setTextFault('notFound');
     await renderPath('/search');
     await screen.findByText("1 book couldn't be indexed");
     server.clearFaults();
 
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
     await typeQuery('humility');
 
     expect(await screen.findByText('Page 2')).toBeVisible();
   });
 
-  it('says how many books are searched offline', async () => {
+  it('shows how many books are searched offline', async () => {
     setTextFault('stall');
     await renderPath('/search');
     await screen.findByText('Indexing 3 of 3 books');
@@ -167,7 +167,7 @@ describe('Reader', () => {
     const libraryDatabase = await platform.openDatabase('library');
     // The end of a transfer retries failed books, which would race with a test's own steps.
     await waitUntil(async () => (await listBookFiles(libraryDatabase))[0]?.status === 'done');
-    await pressControl('button', 'Search in this book');
+    await pressButton('Search in this book');
   }
 
   it('indexes its book on mobile data and jumps to a hit', async () => {
@@ -175,12 +175,12 @@ describe('Reader', () => {
     await openBookSearch('sayings');
     await typeQuery('humility');
 
-    await pressControl('button', /Page 2/);
+    await pressButton(/Page 2/);
 
     expect(screen.getByTestId(PDF_VIEWER_TEST_ID)).toHaveProp('page', 2);
   });
 
-  it('says that a scanned book cannot be searched', async () => {
+  it('shows the unsearchable state for a scanned book', async () => {
     server.publishBook({ id: 'scan', pageTexts: [''] });
 
     await openBookSearch('scan');
@@ -188,7 +188,7 @@ describe('Reader', () => {
     expect(await screen.findByRole('heading', { name: 'This book has no searchable text' })).toBeVisible();
   });
 
-  it('shows no hits of a new edition in the old one that is still open', async () => {
+  it('shows no hits of a new version in the old one that is still open', async () => {
     await openBookSearch('sayings');
     await screen.findByText('Find a word or phrase');
     server.publishBook({ id: 'sayings', fileSize: 2000, pageTexts: ['Humility'] });
@@ -205,7 +205,7 @@ describe('Reader', () => {
     await screen.findByText("This book couldn't be indexed");
     server.clearFaults();
 
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Find a word or phrase')).toBeVisible();
   });
@@ -217,8 +217,8 @@ it('clears the index from the storage screen', async () => {
   const countPages = async () => (await connection.runQuery('SELECT pageKey FROM pageTexts')).length;
   await waitUntil(countPages);
 
-  await pressControl('button', /Clear search index/);
-  await pressControl('button', 'Clear index');
+  await pressButton(/Clear search index/);
+  await pressButton('Clear index');
 
   expect(await screen.findByText('Search index cleared')).toBeVisible();
   expect(await countPages()).toBe(0);

@@ -4,10 +4,10 @@ import { DeviceEventEmitter } from 'react-native';
 import { THEME_COLORS } from '@/constants/colors';
 import { PDF_VIEWER_TEST_ID } from '@/test/fakes/pdfViewer';
 import { createTestPlatform } from '@/test/fakes/platform';
+import { pressButton } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { waitUntil } from '@/test/support/waitUntil';
 
-import { pressControl } from './catalogSteps';
 import { startSearchServer, typeQuery } from './searchSteps';
 
 let server;
@@ -37,12 +37,12 @@ describe('hits', () => {
     await renderSearch();
     await typeQuery('humility');
 
-    await pressControl('button', /Page 2/);
+    await pressButton(/Page 2/);
 
     expect(await screen.findByTestId(PDF_VIEWER_TEST_ID)).toHaveProp('page', 2);
   });
 
-  it('says when the hit limits leave pages out', async () => {
+  it('shows the total count when the hit limits omit pages', async () => {
     await renderSearch();
 
     await typeQuery('mercy');
@@ -50,11 +50,11 @@ describe('hits', () => {
     expect(await screen.findByText(/^Showing 20 of 25 matching pages/)).toBeVisible();
   });
 
-  it('reveals the further hits of a book', async () => {
+  it('expands the hits of a book', async () => {
     await renderSearch();
     await typeQuery('mercy');
 
-    await pressControl('button', 'Show the first 20');
+    await pressButton('Show the first 20');
 
     expect(await screen.findByText('Page 5')).toBeVisible();
   });
@@ -63,7 +63,7 @@ describe('hits', () => {
     ['', 'Find a word or phrase'],
     ['رَّ', 'Keep typing'],
     ['xylophone', 'No pages match'],
-  ])('answers the query "%s" with "%s"', async (query, expectedTitle) => {
+  ])('shows for the query "%s" the state "%s"', async (query, expectedTitle) => {
     await renderSearch();
 
     await typeQuery(query);
@@ -94,18 +94,25 @@ describe('hits', () => {
 
     expect(await screen.findByText(/^Found on/)).toHaveTextContent('Found on 1 page');
   });
+});
 
-  it('offers newly indexed books instead of reordering hits that are being read', async () => {
+describe('a book that is indexed while hits are being read', () => {
+  beforeEach(async () => {
     const { textPath } = server.publishBook({ id: 'late', pageTexts: Array(30).fill('mercy') });
     server.setFault({ type: 'stall' }, { pathPattern: textPath });
     await renderSearch();
     await typeQuery('mercy');
-    await pressControl('button', 'Show the first 20');
-
+    await pressButton('Show the first 20');
     server.clearFaults();
     await screen.findByText('More books can be searched now');
+  });
+
+  it('does not change the hits', () => {
     expect(screen.getByText(/^Showing 20 of 25/)).toBeVisible();
-    await pressControl('button', 'Update results');
+  });
+
+  it('is included after "Update results"', async () => {
+    await pressButton('Update results');
 
     expect(await screen.findByText(/^Showing 40 of 55/)).toBeVisible();
   });
@@ -117,27 +124,27 @@ describe('recent searches', () => {
     await typeQuery('humility');
     await screen.findByText('Page 2');
     fireEvent(screen.getByRole('searchbox'), 'submitEditing');
-    await pressControl('button', 'Clear text');
+    await pressButton('Clear text');
     await screen.findByText('Recent searches');
   });
 
   it('repeats a submitted query', async () => {
-    await pressControl('button', 'humility');
+    await pressButton('humility');
 
     expect(await screen.findByText('Page 2')).toBeVisible();
   });
 
   it('clears them', async () => {
-    await pressControl('button', 'Clear');
+    await pressButton('Clear');
 
     expect(await screen.findByText('Find a word or phrase')).toBeVisible();
   });
 
   it('restores them with Undo', async () => {
-    await pressControl('button', 'Clear');
+    await pressButton('Clear');
     await screen.findByText('Find a word or phrase');
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByRole('button', { name: 'humility' })).toBeVisible();
   });
@@ -148,13 +155,13 @@ describe('Coptic letter panel', () => {
 
   beforeEach(async () => {
     await renderSearch();
-    await pressControl('button', 'Coptic letters');
+    await pressButton('Coptic letters');
   });
 
   afterEach(() => emitKeyboardEvent('keyboardDidHide'));
 
   it('types a query', async () => {
-    for (const key of [...'ⲩϯⲁ', 'Delete a letter', 'Space', 'ⲛ']) await pressControl('button', key);
+    for (const key of [...'ⲩϯⲁ', 'Delete a letter', 'Space', 'ⲛ']) await pressButton(key);
 
     expect(await screen.findByRole('button', { name: /Euchologion/ })).toBeVisible();
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('ⲩϯ ⲛ');
@@ -167,7 +174,7 @@ describe('Coptic letter panel', () => {
     fireEvent(field, 'selectionChange', { nativeEvent: { selection: { start: 1, end: 1 } } });
     emitKeyboardEvent('keyboardDidShow');
 
-    for (const letter of 'ⲟⲩ') await pressControl('button', letter);
+    for (const letter of 'ⲟⲩ') await pressButton(letter);
 
     expect(field).toHaveDisplayValue('ⲛⲟⲩϯ');
   });

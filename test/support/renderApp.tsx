@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+// The public entry point, expo-router/testing-library, would also replace Reanimated with its partial mock.
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { Dimensions } from 'react-native';
 

@@ -7,10 +7,6 @@ import { renderApp } from './renderApp';
 
 export const getViewer = () => screen.getByTestId(PDF_VIEWER_TEST_ID, { includeHiddenElements: true });
 
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 /** Moves a slider by one step, as a screen reader does. `actionName` is `increment` or `decrement`. */
 export async function adjustSlider(name, actionName) {
   fireEvent(await screen.findByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
