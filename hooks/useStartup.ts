@@ -33,5 +33,11 @@ export function useStartup(platform: PlatformServices): StartupState & { retrySt
     };
   }, [platform, attemptCount]);
 
-  return { ...state, retryStartup: () => setAttemptCount(attemptCount + 1) };
+  function retryStartup() {
+    // Removes the Retry button. A second press would stop the services with which the app is about to render.
+    setState({ status: 'loading' });
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return { ...state, retryStartup };
 }

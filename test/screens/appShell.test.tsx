@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestPlatform } from '@/test/fakes/platform';
+import { pressButton } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 
 it('shows a not-found screen for an unknown link', async () => {
@@ -13,7 +14,16 @@ it('offers Retry when storage cannot be opened at launch', async () => {
   const openDatabase = jest.fn(createTestPlatform().openDatabase).mockRejectedValueOnce(new Error('disk I/O error'));
   await renderApp({ openDatabase });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+it('removes Retry while the next launch attempt runs', async () => {
+  const openDatabase = jest.fn(createTestPlatform().openDatabase).mockRejectedValueOnce(new Error('disk I/O error'));
+  await renderApp({ openDatabase });
+
+  await pressButton('Retry');
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
