@@ -29,14 +29,13 @@ export async function runServerScript(
   return stdout.trim();
 }
 
-/** Returns the curator command's report. */
-export function publishSpreadsheet(spreadsheetPath: string, environment: ServerEnvironment): Promise<string> {
-  return runServerScript('curator', ['publish', path.resolve(spreadsheetPath), '--ocr', 'off'], environment);
-}
-
-/** Creates the database if it is missing, migrates it and publishes the sample library. Returns the report. */
-export async function prepareSampleLibrary(environment: ServerEnvironment = {}): Promise<string> {
+/** Creates the database if it is missing, and migrates it. */
+export async function prepareDatabase(environment: ServerEnvironment = {}): Promise<void> {
   await runServerScript('db:create', [], environment);
   await runServerScript('db:migrate', [], environment);
-  return publishSpreadsheet(SAMPLE_SPREADSHEET_PATH, environment);
+}
+
+/** Returns the curator command's report. */
+export function publishSampleLibrary(environment: ServerEnvironment = {}): Promise<string> {
+  return runServerScript('curator', ['publish', SAMPLE_SPREADSHEET_PATH, '--ocr', 'off'], environment);
 }

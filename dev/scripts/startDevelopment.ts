@@ -12,7 +12,7 @@ import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 
 import { OFFLINE_EXPO_ENVIRONMENT } from './expoCommands';
 import { runScript } from './runScript';
-import { prepareSampleLibrary } from './serverCommands';
+import { prepareDatabase, publishSampleLibrary } from './serverCommands';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
@@ -83,7 +83,8 @@ runScript(async () => {
   const serverUrl = `http://${lanAddress ?? LOOPBACK_ADDRESS}:${ports.api}`;
 
   console.log('Publishing the sample library...');
-  console.log(await prepareSampleLibrary());
+  await prepareDatabase();
+  console.log(await publishSampleLibrary());
   console.log(`
 Browser preview:    http://localhost:${ports.preview}
 Development build:  http://${lanAddress ?? 'localhost'}:${ports.metro}

@@ -8,12 +8,7 @@ import { createInterface } from 'node:readline';
 
 import { Client, defaults } from 'pg';
 
-import {
-  prepareSampleLibrary,
-  publishSpreadsheet,
-  runServerScript,
-  SERVER_DIRECTORY,
-} from '@/dev/scripts/serverCommands';
+import { prepareDatabase, publishSampleLibrary, runServerScript, SERVER_DIRECTORY } from '@/dev/scripts/serverCommands';
 
 const HOST = '127.0.0.1';
 
@@ -22,8 +17,6 @@ defaults.user ??= userInfo().username;
 
 interface LibraryServerOptions {
   corsOrigins?: string[];
-  /** Further configuration variables for the server. */
-  environment?: Record<string, string>;
   /** Skips publishing the sample library. */
   isEmpty?: boolean;
 }
@@ -32,8 +25,6 @@ export interface LibraryServer {
   url: string;
   databaseUrl: string;
   logLines: string[];
-  /** Resolves with the curator command's report, or rejects with it if a row fails. */
-  publishSpreadsheet(spreadsheetPath: string): Promise<string>;
   unpublishBook(bookId: string): Promise<string>;
   /** Stops the server, and deletes its database and files. */
   close(): Promise<void>;
@@ -43,7 +34,6 @@ export interface LibraryServer {
 export async function startLibraryServer(options: LibraryServerOptions = {}): Promise<LibraryServer> {
   const databaseName = `pijom_test_${randomBytes(8).toString('hex')}`;
   const environment = {
-    ...options.environment,
     DATABASE_URL: getDatabaseUrl(databaseName),
     STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'pijom-storage-')),
     CORS_ORIGINS: options.corsOrigins?.join(',') ?? '',
@@ -55,13 +45,13 @@ export async function startLibraryServer(options: LibraryServerOptions = {}): Pr
   }
 
   try {
-    await (options.isEmpty ? prepareEmptyLibrary(environment) : prepareSampleLibrary(environment));
+    await prepareDatabase(environment);
+    if (!options.isEmpty) await publishSampleLibrary(environment);
     const { url, logLines, stopProcess } = await startServerProcess(environment);
     return {
       url,
       databaseUrl: environment.DATABASE_URL,
       logLines,
-      publishSpreadsheet: (spreadsheetPath) => publishSpreadsheet(spreadsheetPath, environment),
       unpublishBook: (bookId) => runServerScript('curator', ['unpublish', bookId], environment),
       close: () => stopProcess().then(deleteLibrary),
     };
@@ -69,10 +59,6 @@ export async function startLibraryServer(options: LibraryServerOptions = {}): Pr
     await deleteLibrary();
     throw error;
   }
-}
-
-async function prepareEmptyLibrary(environment: Record<string, string>): Promise<void> {
-  for (const scriptName of ['db:create', 'db:migrate']) await runServerScript(scriptName, [], environment);
 }
 
 async function startServerProcess(environment: Record<string, string>) {
