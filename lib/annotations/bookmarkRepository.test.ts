@@ -70,7 +70,7 @@ describe('a labelled bookmark', () => {
     await expect(renameBookmark(services.userDatabase, pageFiveKey, 'x'.repeat(61))).rejects.toThrow('at most 60');
   });
 
-  it('gets a later updatedAt even when the clock has gone back', async () => {
+  it('gets a later updatedAt even when the clock is behind', async () => {
     const [previous] = await listBookmarks(services.userDatabase);
     jest.spyOn(Date, 'now').mockReturnValue(1000);
 

@@ -7,7 +7,7 @@ it.each([
   ['a US Letter page', 8.5 / 11, 'pad'],
   ['a narrow leaflet', 99 / 210, 'pad'],
   ['a slide', 16 / 9, 'inset'],
-])('fits %s without cutting its text', (_description, aspectRatio, expectedFit) => {
+])('fits %s without cropping its text', (_description, aspectRatio, expectedFit) => {
   expect(selectCoverFit(aspectRatio)).toBe(expectedFit);
 });
 

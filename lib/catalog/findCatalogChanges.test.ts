@@ -67,7 +67,7 @@ it('keeps the first of two entries with one id', async () => {
   expect(changedBooks).toEqual([entries[0]]);
 });
 
-it('leaves out an entry that equals its cached record', async () => {
+it('omits an entry that equals its cached record', async () => {
   const book = createBook();
 
   const changes = await findCatalogChanges([book], [JSON.stringify(book)], logger);

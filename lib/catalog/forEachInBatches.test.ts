@@ -2,7 +2,7 @@ import { forEachInBatches } from './forEachInBatches';
 
 afterEach(() => jest.restoreAllMocks());
 
-it('lets a pending timer run once a batch has used its time', async () => {
+it('yields to a pending timer once a batch exceeds its duration', async () => {
   let now = 0;
   jest.spyOn(performance, 'now').mockImplementation(() => now);
   const events: string[] = [];

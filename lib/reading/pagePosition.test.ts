@@ -14,13 +14,13 @@ it('counts a distant page from the viewer as a jump', () => {
   expect(applyPageTurn(position, 90).suggestion).toMatchObject({ source: 'jump', page: 37 });
 });
 
-it('keeps a suggestion while the user looks at nearby pages', () => {
+it('keeps a suggestion within five pages of its anchorPage', () => {
   const result = [91, 92, 91].reduce(applyPageTurn, applyJump(position, 90));
 
   expect(result.suggestion.page).toBe(37);
 });
 
-it('drops a suggestion once the user has read on', () => {
+it('drops a suggestion six pages from its anchorPage', () => {
   const result = [91, 92, 93, 94, 95, 96].reduce(applyPageTurn, applyJump(position, 90));
 
   expect(result.suggestion).toBeNull();

@@ -8,7 +8,7 @@ it('keeps a short page whole, on one line', () => {
   });
 });
 
-it('cuts a long page between words and marks both cuts', () => {
+it('truncates a long page at word boundaries, with an ellipsis at each end', () => {
   expect(createSnippet('a b c d e f g Amen h i j k l m n o, p q', 'amen')).toEqual({
     before: '…c d e f g ',
     match: 'Amen',

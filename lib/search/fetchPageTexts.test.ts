@@ -58,7 +58,7 @@ describe('when the request for the whole file times out', () => {
     expect(server.requests.map(({ status }) => status)).toEqual([206, 206, 206, 206]);
   });
 
-  it('repeats a range that is cut off', async () => {
+  it('retries a truncated range', async () => {
     server.setFault({ type: 'truncatedBody' }, { count: 2 });
 
     const pages = await fetchBook();

@@ -1,9 +1,9 @@
+import { createIndexingHarness } from '@/test/support/indexingHarness';
 import { seedInstalledBook } from '@/test/support/searchIndex';
-import { createIndexingHarness } from '@/test/support/searchIndexing';
 
 import { searchLibrary } from './searchLibrary';
 
-const SECOND_EDITION = { id: 'book', fileSize: 2000, pageTexts: ['Preface', 'Grace'] };
+const SECOND_VERSION = { id: 'book', fileSize: 2000, pageTexts: ['Preface', 'Grace'] };
 const CORRECTED_TEXT = { id: 'book', pageTexts: ['Grace, corrected'] };
 
 let harness;
@@ -18,7 +18,7 @@ afterEach(() => harness.close());
 const installPublishedBook = () => seedInstalledBook(harness.libraryDatabase, harness.server.books[0]);
 
 it('follows a new version', async () => {
-  harness.server.publishBook(SECOND_EDITION);
+  harness.server.publishBook(SECOND_VERSION);
 
   await harness.refreshCatalog();
   await harness.waitForHit('preface');
@@ -28,7 +28,7 @@ it('follows a new version', async () => {
 
 it('raises the revision for a new version, although the number of books is unchanged', async () => {
   const { revision } = harness.getStatus();
-  harness.server.publishBook(SECOND_EDITION);
+  harness.server.publishBook(SECOND_VERSION);
 
   await harness.refreshCatalog();
   await harness.waitForHit('preface');
@@ -47,7 +47,7 @@ it('follows a new textPath of the installed version', async () => {
 });
 
 it.each([
-  ['drops the hits of an old version', SECOND_EDITION, []],
+  ['drops the hits of an old version', SECOND_VERSION, []],
   ['keeps the hits of an old text file', CORRECTED_TEXT, ['book:1']],
 ])('%s while the new text waits for Wi-Fi', async (_name, publication, expectedHits) => {
   harness.network.setState({ isCellular: true });
@@ -60,7 +60,7 @@ it.each([
 
 it('keeps the pages of the installed version when the catalog has a newer one', async () => {
   await installPublishedBook();
-  harness.server.publishBook(SECOND_EDITION);
+  harness.server.publishBook(SECOND_VERSION);
 
   await harness.startIndexing();
 
@@ -71,7 +71,7 @@ it('keeps corrected text of the installed version when the catalog has a newer o
   await installPublishedBook();
   harness.server.publishBook(CORRECTED_TEXT);
   await harness.startIndexing();
-  harness.server.publishBook(SECOND_EDITION);
+  harness.server.publishBook(SECOND_VERSION);
 
   await harness.startIndexing();
 
@@ -80,7 +80,7 @@ it('keeps corrected text of the installed version when the catalog has a newer o
 
 it('follows a download when it is updated', async () => {
   await installPublishedBook();
-  harness.server.publishBook(SECOND_EDITION);
+  harness.server.publishBook(SECOND_VERSION);
   await harness.startIndexing();
 
   await installPublishedBook();
@@ -106,12 +106,13 @@ it('still finds an unpublished book that is downloaded', async () => {
   expect((await searchLibrary(harness, 'grace')).books).toMatchObject([{ book: { id: 'book' }, isPublished: false }]);
 });
 
-it('neither requests nor counts a book without searchable text', async () => {
+it('excludes a book without searchable text', async () => {
   harness.server.publishBook({ id: 'scan', pageTexts: [''] });
 
   await harness.startIndexing();
 
-  expect([harness.getStatus().bookCount, harness.getRequestedBookIds()]).toEqual([1, ['book']]);
+  expect(harness.getStatus().bookCount).toBe(1);
+  expect(harness.getRequestedBookIds()).toEqual(['book']);
 });
 
 it('indexes a book whose manifest entry has no optional fields', async () => {

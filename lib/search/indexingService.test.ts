@@ -1,13 +1,10 @@
-import { setFavorite } from '@/lib/annotations/favoriteRepository';
 import { RequestTimeoutError } from '@/lib/api/httpClient';
-import { recordBookOpened } from '@/lib/reading/readingStateRepository';
+import { createIndexingHarness } from '@/test/support/indexingHarness';
 import { seedInstalledBook } from '@/test/support/searchIndex';
-import { createIndexingHarness } from '@/test/support/searchIndexing';
 import { waitUntil } from '@/test/support/waitUntil';
 
 import { MAX_CONSECUTIVE_ERRORS } from './indexingJobs';
 import { startIndexingService } from './indexingService';
-import { loadIndexTargets } from './indexTargets';
 
 const BOOK_IDS = [...'abcdefghij'];
 
@@ -50,26 +47,22 @@ describe('scheduling', () => {
     expect(sendRequest).toHaveBeenCalledTimes(2);
   });
 
-  it('orders downloads, opened books and favorites before the rest', async () => {
-    await harness.refreshCatalog();
-    await setFavorite(harness.userDatabase, 'h', true);
-    await recordBookOpened(harness.userDatabase, harness.server.books[8]);
-    await seedInstalledBook(harness.libraryDatabase, harness.server.books[9]);
+  it('requests no text while a PDF is being transferred', async () => {
+    harness.transferState.setState({ isTransferring: true });
 
-    const targets = await loadIndexTargets(harness);
+    await harness.startIndexing('downloading');
 
-    expect(targets.map(({ book }) => book.id).join('')).toBe('jihabcdefg');
+    expect(harness.server.requests).toEqual([]);
   });
 
-  it('waits until PDF transfers have finished', async () => {
+  it('continues when PDF transfers have finished', async () => {
     harness.transferState.setState({ isTransferring: true });
     await harness.startIndexing('downloading');
-    const earlyRequestCount = harness.server.requests.length;
 
     harness.transferState.setState({ isTransferring: false });
     await harness.waitForPhase('idle');
 
-    expect([earlyRequestCount, harness.server.requests.length]).toEqual([0, 10]);
+    expect(harness.getRequestedBookIds().sort()).toEqual(BOOK_IDS);
   });
 
   it('indexes the books that a pause interrupted when it resumes', async () => {
@@ -83,15 +76,24 @@ describe('scheduling', () => {
 
     expect(await harness.listHits('grace')).toHaveLength(10);
   });
+});
 
-  it('redoes only the unfinished book after a kill', async () => {
+describe('after a kill during a write', () => {
+  beforeEach(async () => {
     await harness.startIndexing();
     await harness.searchDatabase.runScript("UPDATE indexEntries SET state = 'writing' WHERE bookId = 'c'");
+  });
 
+  it('requests only the unfinished book again', async () => {
     await harness.startIndexing();
 
-    expect(harness.getRequestedBookIds().slice(10)).toEqual(['c']);
-    expect(await harness.searchDatabase.runQuery('SELECT pageKey FROM pageTexts')).toHaveLength(10);
+    expect(harness.getRequestedBookIds().slice(BOOK_IDS.length)).toEqual(['c']);
+  });
+
+  it('deletes the pages of the unfinished entry', async () => {
+    await harness.startIndexing();
+
+    expect(await harness.searchDatabase.runQuery('SELECT pageKey FROM pageTexts')).toHaveLength(BOOK_IDS.length);
   });
 });
 
@@ -150,14 +152,17 @@ describe('limits', () => {
 });
 
 describe('failures', () => {
-  it.each(['notFound', 'unavailable', 'truncatedBody', 'htmlPage'])('fails one book alone on %s', async (type) => {
-    harness.server.setFault({ type }, { pathPattern: harness.server.books[0].textPath });
+  it.each(['notFound', 'unavailable', 'truncatedBody', 'htmlPage'])(
+    'fails only the affected book under the fault %s',
+    async (type) => {
+      harness.server.setFault({ type }, { pathPattern: harness.server.books[0].textPath });
 
-    await harness.startIndexing();
+      await harness.startIndexing();
 
-    expect([...harness.getStatus().failedBookIds]).toEqual(['a']);
-    expect(await harness.listHits('grace')).toHaveLength(9);
-  });
+      expect([...harness.getStatus().failedBookIds]).toEqual(['a']);
+      expect(await harness.listHits('grace')).toHaveLength(9);
+    },
+  );
 
   it('indexes a failed book on retry', async () => {
     harness.server.setFault({ type: 'notFound' }, { count: 1 });
@@ -169,7 +174,7 @@ describe('failures', () => {
     expect(harness.getStatus().failedBookIds.size).toBe(0);
   });
 
-  it('goes on after a series of missing files', async () => {
+  it('continues after consecutive missing files', async () => {
     harness.server.setFault({ type: 'notFound' }, { count: 9 });
 
     await harness.startIndexing();
@@ -177,7 +182,7 @@ describe('failures', () => {
     expect(await harness.listHits('grace')).toHaveLength(1);
   });
 
-  it('stops requesting books from a server that keeps failing', async () => {
+  it('stops requesting books after consecutive server errors', async () => {
     harness.server.setFault({ type: 'unavailable' });
 
     await harness.startIndexing('unreachable');

@@ -67,10 +67,11 @@ it('returns the first 20 hits of a book and counts the rest', async () => {
 
   const [{ hits, matchingPageCount }] = (await searchPages(database, 'grace')).books;
 
-  expect([hits.length, hits.at(-1).page, matchingPageCount]).toEqual([20, 20, 30]);
+  expect(hits.map(({ page }) => page)).toEqual(Array.from({ length: 20 }, (_value, index) => index + 1));
+  expect(matchingPageCount).toBe(30);
 });
 
-it('returns 200 hits in all and counts the rest', async () => {
+it('returns 200 hits in total and counts the rest', async () => {
   for (let index = 0; index < 15; index++) await indexBook(database, `book-${index}`, Array(15).fill('grace'));
 
   const { books, totalPageCount } = await searchPages(database, 'grace');
@@ -79,13 +80,20 @@ it('returns 200 hits in all and counts the rest', async () => {
   expect(totalPageCount).toBe(225);
 });
 
-it('stops counting at 20,000 pages and leaves out the book whose count is incomplete', async () => {
-  for (const bookId of ['a', 'b', 'c']) await indexBook(database, bookId, Array(7000).fill('amen'));
+describe('with more than 20,000 matching pages', () => {
+  beforeEach(async () => {
+    for (const bookId of ['a', 'b', 'c']) await indexBook(database, bookId, Array(7000).fill('amen'));
+  });
 
-  const result = await searchPages(database, 'amen');
+  it('stops counting', async () => {
+    expect(await searchPages(database, 'amen')).toMatchObject({ totalPageCount: 20_000, isCountPartial: true });
+  });
 
-  expect(result).toMatchObject({ totalPageCount: 20_000, isCountPartial: true });
-  expect(result.books.map(({ matchingPageCount }) => matchingPageCount)).toEqual([7000, 7000]);
+  it('omits the book whose count is incomplete', async () => {
+    const { books } = await searchPages(database, 'amen');
+
+    expect(books.map(({ matchingPageCount }) => matchingPageCount)).toEqual([7000, 7000]);
+  });
 });
 
 it.each(['grace', 'gr'])('searches only the given book for "%s"', async (query) => {

@@ -4,6 +4,9 @@ import { searchPages } from '@/lib/search/searchPages';
 import { writeBookIndex } from '@/lib/search/writeBookIndex';
 import { createBook } from '@/test/factories/book';
 
+/** Long enough for several batches, both to write and to delete. */
+export const LONG_BOOK_TEXTS = Array(300).fill('grace and peace '.repeat(50));
+
 /** Indexes `texts` as the pages of `bookId`, from page 1. */
 export function indexBook(searchDatabase, bookId: string, texts: string[]) {
   const pages = texts.map((text, index) => ({ page: index + 1, text }));
