@@ -20,7 +20,6 @@ function createMemoryKeyValueStore(): KeyValueStore {
   return {
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
   };
 }
 

@@ -18,7 +18,7 @@ export function useBookmarks(bookId?: string) {
   return useQuery({ queryKey: ['bookmarks', bookId], queryFn: () => listBookmarks(userDatabase, bookId) });
 }
 
-function useOfferRestore(): (key: BookmarkKey) => void {
+function useRestoreToast(): (key: BookmarkKey) => void {
   const { t } = useTranslation('annotations');
   const { userDatabase } = useServices();
   const showUndoToast = useUndoToast();
@@ -27,11 +27,11 @@ function useOfferRestore(): (key: BookmarkKey) => void {
 
 export function useDeleteBookmark(): (key: BookmarkKey) => void {
   const { userDatabase } = useServices();
-  const offerRestore = useOfferRestore();
+  const showRestoreToast = useRestoreToast();
 
   return useMutation({
     mutationFn: (key: BookmarkKey) => setBookmarkDeleted(userDatabase, key, true),
-    onSuccess: (_result, key) => offerRestore(key),
+    onSuccess: (_result, key) => showRestoreToast(key),
   }).mutate;
 }
 
@@ -39,14 +39,15 @@ export function useToggleBookmark(book: BookSummary): (page: number) => void {
   const { t } = useTranslation('annotations');
   const services = useServices();
   const showToast = useToast();
-  const offerRestore = useOfferRestore();
+  const showRestoreToast = useRestoreToast();
 
   return useMutation({
     mutationFn: (page: number) => toggleBookmark(services, book, page),
     onSuccess(result, page) {
-      if (result === 'deleted') offerRestore({ bookId: book.id, page });
-      if (result === 'limitReached')
+      if (result === 'deleted') showRestoreToast({ bookId: book.id, page });
+      if (result === 'limitReached') {
         showToast({ message: t('bookmark.limitReached', { limit: MAX_BOOKMARKS_PER_BOOK }) });
+      }
     },
   }).mutate;
 }

@@ -7,7 +7,7 @@ import { getCatalogInfo } from '@/lib/catalog/catalogRepository';
 import { useCatalogRefresh } from './useCatalogRefresh';
 
 /** `offline` and `failed` occur only until the first catalog is cached. */
-export type CatalogStatus = 'loading' | 'offline' | 'failed' | 'empty' | 'ready';
+type CatalogStatus = 'loading' | 'offline' | 'failed' | 'empty' | 'ready';
 
 /** The data is `null` if no catalog has ever loaded. */
 export function useCatalogInfo() {

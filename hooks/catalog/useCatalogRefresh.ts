@@ -13,11 +13,17 @@ const MAX_CATALOG_AGE_MS = MILLISECONDS_PER_HOUR;
 /** The app's only catalog request. It runs on `startRefresh`, which joins a request that is already running. */
 export function useCatalogRefresh() {
   const services = useServices();
-  const { refetch, isFetching, isError, dataUpdatedAt } = useQuery({
+  const {
+    refetch,
+    isFetching,
+    isError,
+    data: refreshedAt = 0,
+  } = useQuery({
     queryKey: ['catalogRefresh'],
     async queryFn({ signal }) {
       try {
-        return await refreshCatalog(services, signal);
+        await refreshCatalog(services, signal);
+        return Date.now();
       } catch (error) {
         const isExpected = signal.aborted || !services.network.getState().isConnected;
         if (!isExpected) services.logger.warn('Refreshing the catalog failed', error);
@@ -32,7 +38,7 @@ export function useCatalogRefresh() {
     startRefresh: () => refetch({ cancelRefetch: false }),
     isFetching,
     hasFailed: isError && !isFetching,
-    refreshedAt: dataUpdatedAt,
+    refreshedAt,
   };
 }
 

@@ -22,7 +22,7 @@ interface SaveProgressOptions {
 
 /**
  * Records that `book` was opened, and saves `page` shortly after it changes, or at once on exit and in the background.
- * The first `page` is not saved, so neither an idle Reader nor a look at a search hit overwrites progress.
+ * The first `page` is not saved, so neither an idle Reader nor opening a search hit overwrites progress.
  */
 export function useSaveProgress({ book, page, resumePage, onPageSynced }: SaveProgressOptions): void {
   const { userDatabase, lifecycle, logger } = useServices();

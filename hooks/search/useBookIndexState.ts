@@ -7,16 +7,16 @@ import { hasSamePdf } from '@/lib/downloads/bookFile';
 
 import { useIndexingStatus } from './useIndexingStatus';
 
-/** `outdated` means that the book was updated while it was open, so the index has the pages of another edition. */
+/** `outdated` means that the book was updated while it was open, so the index has the pages of another version. */
 type BookIndexState = 'indexed' | 'outdated' | 'indexing' | 'unsearchable' | 'offline' | 'failed';
 
-/** Returns whether `book` can be searched, and has it indexed if needed. Without a `version`, any edition matches. */
+/** Returns whether `book` can be searched, and requests its indexing. Without `book.version`, any entry matches. */
 export function useBookIndexState(book: BookSummary): BookIndexState {
   const { indexing } = useServices();
   const { isConnected } = useNetworkState();
   const indexedBook = useIndexingStatus((status) => status.indexedBooksById.get(book.id));
   const isIndexed = indexedBook !== undefined;
-  // An idle indexer that has not indexed the book does not have it in the library.
+  // If the indexer is idle, a book that is not indexed is not among its targets.
   const hasFailed = useIndexingStatus((status) => status.failedBookIds.has(book.id) || status.phase === 'idle');
 
   useEffect(() => (isIndexed ? undefined : indexing.requestBook(book.id)), [indexing, book.id, isIndexed]);

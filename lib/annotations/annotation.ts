@@ -31,6 +31,8 @@ export type Annotation = Bookmark | Note;
 
 /** Merges both kinds in page order. On one page the bookmark comes first, then the notes from the oldest. */
 export function mergeAnnotations(bookmarks: Bookmark[], notes: Note[]): Annotation[] {
-  const getRank = (annotation: Annotation) => (annotation.kind === 'bookmark' ? 0 : annotation.createdAt);
-  return [...bookmarks, ...notes].sort((first, second) => first.page - second.page || getRank(first) - getRank(second));
+  const getSortKey = (annotation: Annotation) => (annotation.kind === 'bookmark' ? 0 : annotation.createdAt);
+  return [...bookmarks, ...notes].sort(
+    (first, second) => first.page - second.page || getSortKey(first) - getSortKey(second),
+  );
 }

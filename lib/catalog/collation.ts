@@ -38,7 +38,8 @@ export function createSortText(text: string): string {
 }
 
 function compareCodeUnits(first: string, second: string): number {
-  return first < second ? -1 : Number(first > second);
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }
 
 /**

@@ -25,7 +25,7 @@ const MAX_DARK_CHANNEL_SUM = 220;
 /** The server quantizes `coverColor`, so a white page has #f8f8f8. */
 const NEAR_WHITE_PATTERN = /^#(f.){3}$/i;
 
-/** `crop` fills the cover, `pad` extends the image with its own color, and `inset` mounts it on a typeset cover. */
+/** `crop` fills the cover, `pad` extends the image with its own color, and `inset` draws it on a typeset cover. */
 type CoverFit = 'crop' | 'pad' | 'inset';
 
 export function getCoverHeight(width: number): number {
@@ -44,7 +44,7 @@ function classifyColor(hexColor: string): 'neutral' | 'dark' | 'light' {
   return channels.reduce((sum, channel) => sum + channel) <= MAX_DARK_CHANNEL_SUM ? 'dark' : 'light';
 }
 
-/** Returns the color of a typeset cover: that of the real cover if it is dark, else one that follows from the id. */
+/** Returns the color of a typeset cover: that of the real cover if it is dark, else one derived from `id`. */
 export function getBindingColor({ id, coverColor }: BookSummary): string {
   if (coverColor && classifyColor(coverColor) === 'dark') return coverColor;
   const checksum = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);

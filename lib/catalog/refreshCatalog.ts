@@ -29,17 +29,15 @@ function fetchManifest(httpClient: HttpClient, cachedEtag: string | null, signal
 export async function refreshCatalog(
   { httpClient, libraryDatabase, logger }: Pick<CoreServices, 'httpClient' | 'libraryDatabase' | 'logger'>,
   signal?: AbortSignal,
-): Promise<'updated' | 'unchanged'> {
+): Promise<void> {
   const cachedInfo = await getCatalogInfo(libraryDatabase);
   const { etag, manifest } = await fetchManifest(httpClient, cachedInfo?.etag ?? null, signal);
   const fetchedAt = Date.now();
 
   if (manifest === null || (cachedInfo !== null && manifest.version <= cachedInfo.version)) {
-    await recordCatalogFetch(libraryDatabase, { etag, fetchedAt });
-    return 'unchanged';
+    return recordCatalogFetch(libraryDatabase, { etag, fetchedAt });
   }
 
   const changes = await findCatalogChanges(manifest.books, await listSerializedBooks(libraryDatabase), logger);
   await saveCatalog(libraryDatabase, changes, { version: manifest.version, etag, fetchedAt });
-  return 'updated';
 }

@@ -10,7 +10,7 @@ export async function openMigratedDatabase(
   name: DatabaseName,
 ): Promise<Database> {
   const database = createDatabase(await platform.openDatabase(name));
-  await database.runScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+  await database.runScript('PRAGMA journal_mode = WAL');
   await migrateDatabase(database, MIGRATIONS[name]);
   return database;
 }

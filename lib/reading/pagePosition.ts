@@ -11,7 +11,7 @@ export interface PagePosition {
   suggestion: PageSuggestion | null;
 }
 
-/** A fast scroll skips fewer pages than this between two events, and reading on this far declines a suggestion. */
+/** In pages. A fast scroll skips fewer between two events. A suggestion expires beyond it from its `anchorPage`. */
 const MAX_NEARBY_DISTANCE = 5;
 
 function isNearby(firstPage: number, secondPage: number): boolean {
@@ -27,8 +27,8 @@ export function applyJump(position: PagePosition, page: number): PagePosition {
 export function applyPageTurn(position: PagePosition, page: number): PagePosition {
   if (!isNearby(position.page, page)) return applyJump(position, page);
   const { suggestion } = position;
-  const isSuggestionKept = suggestion !== null && page !== suggestion.page && isNearby(suggestion.anchorPage, page);
-  return { page, suggestion: isSuggestionKept ? suggestion : null };
+  const isSuggestionValid = suggestion !== null && page !== suggestion.page && isNearby(suggestion.anchorPage, page);
+  return { page, suggestion: isSuggestionValid ? suggestion : null };
 }
 
 /** Only suggests `syncedPage`, because the user may be reading or annotating the page on screen. */

@@ -14,16 +14,12 @@ const LEADING_MARKS_PATTERN = /^\p{M}*/u;
  */
 export function findMatch(text: string, query: string): TextRange | null {
   const foldedQuery = foldQuery(query);
-  if (foldedQuery === null) {
-    return null;
-  }
+  if (foldedQuery === null) return null;
   const sourceOffsets: number[] = [];
   const matchIndex = foldText(text, sourceOffsets).indexOf(foldedQuery);
   const start = sourceOffsets[matchIndex];
   const lastOffset = sourceOffsets[matchIndex + foldedQuery.length - 1];
-  if (start === undefined || lastOffset === undefined) {
-    return null;
-  }
+  if (start === undefined || lastOffset === undefined) return null;
   const remainingText = text.slice(lastOffset + 1).replace(LEADING_MARKS_PATTERN, '');
   return { start, end: text.length - remainingText.length };
 }

@@ -3,7 +3,7 @@ import type { SqlReader } from '@/lib/database/sqlConnection';
 
 import { getPageKeyRange } from './pageKeys';
 
-/** The edition and text file from which a book was indexed. */
+/** The version and text file from which a book was indexed. */
 export interface IndexEntry {
   bookId: string;
   version: number;

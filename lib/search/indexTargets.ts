@@ -8,30 +8,30 @@ import { listReadingStates } from '@/lib/reading/readingStateRepository';
 
 import type { IndexEntry } from './indexRepository';
 
-/** A book that belongs in the index, in the edition that the Reader opens. */
+/** A book that belongs in the index, in the version that the Reader opens. */
 export interface IndexTarget {
   book: Book;
   isDownloaded: boolean;
   /** False for a download that the catalog has updated or unpublished. */
-  isPublishedEdition: boolean;
+  isPublishedVersion: boolean;
 }
 
 interface IndexChanges {
-  /** Books whose entry is unneeded or has the page numbers of another edition. */
+  /** Books whose entry is unneeded or has the page numbers of another version. */
   obsoleteBookIds: string[];
   /** Books that can be searched, including those whose text is about to be replaced. */
   indexedBooksById: Map<string, Book>;
   pendingTargets: IndexTarget[];
 }
 
-function matchesEdition({ bookId, version, sha256 }: IndexEntry, book: Book): boolean {
+function matchesVersion({ bookId, version, sha256 }: IndexEntry, book: Book): boolean {
   return hasSamePdf({ id: bookId, version, sha256: sha256 ?? undefined }, book);
 }
 
 function createDownloadedTarget(installedBook: Book, publishedBook?: Book): IndexTarget {
-  const isPublishedEdition = publishedBook !== undefined && hasSamePdf(installedBook, publishedBook);
+  const isPublishedVersion = publishedBook !== undefined && hasSamePdf(installedBook, publishedBook);
   // For the same PDF, the catalog may have better text than it had at the time of the download.
-  return { book: isPublishedEdition ? publishedBook : installedBook, isDownloaded: true, isPublishedEdition };
+  return { book: isPublishedVersion ? publishedBook : installedBook, isDownloaded: true, isPublishedVersion };
 }
 
 /** Returns the searchable books in indexing order: downloads, then opened books and favorites, then the newest. */
@@ -53,7 +53,7 @@ export async function loadIndexTargets({
   for (const bookId of [...readingStates.map((state) => state.bookId), ...favoriteIds, ...publishedById.keys()]) {
     const book = publishedById.get(bookId);
     if (!book || targetsById.has(bookId)) continue;
-    targetsById.set(bookId, { book, isDownloaded: false, isPublishedEdition: true });
+    targetsById.set(bookId, { book, isDownloaded: false, isPublishedVersion: true });
   }
   return [...targetsById.values()].filter(({ book }) => book.isSearchable !== false);
 }
@@ -65,12 +65,12 @@ export function findIndexChanges(targets: IndexTarget[], entries: IndexEntry[]):
   const pendingTargets: IndexTarget[] = [];
 
   for (const target of targets) {
-    const { book, isPublishedEdition } = target;
+    const { book, isPublishedVersion } = target;
     const entry = entriesById.get(book.id);
-    const isIndexed = entry !== undefined && matchesEdition(entry, book);
+    const isIndexed = entry !== undefined && matchesVersion(entry, book);
     if (isIndexed) indexedBooksById.set(book.id, book);
-    // The entry of an edition that left the catalog may hold later text than its download names.
-    if (!isIndexed || (isPublishedEdition && entry.textPath !== book.textPath)) pendingTargets.push(target);
+    // The entry of a version that left the catalog may have a newer `textPath` than its download.
+    if (!isIndexed || (isPublishedVersion && entry.textPath !== book.textPath)) pendingTargets.push(target);
   }
   const obsoleteBookIds = [...entriesById.keys()].filter((bookId) => !indexedBooksById.has(bookId));
   return { obsoleteBookIds, indexedBooksById, pendingTargets };

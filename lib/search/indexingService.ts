@@ -5,7 +5,7 @@ import { Indexer, type IndexerServices } from './indexer';
 import type { IndexingLimit } from './indexingPolicy';
 import type { IndexingStatus } from './indexingStatus';
 
-/** The indexer reads the whole catalog, so at launch it lets the first screen's queries go first. */
+/** The indexer reads the whole catalog, so at launch it waits for the first screen's queries. */
 const STARTUP_DELAY_MS = 1000;
 
 export interface IndexingService {
@@ -20,7 +20,7 @@ export interface IndexingService {
   stopService(): Promise<void>;
 }
 
-/** Keeps the search index in step with the catalog and the downloads, within the limits of `getStopReason`. */
+/** Keeps the search index consistent with the catalog and the downloads, within the limits of `getStopReason`. */
 export function startIndexingService(
   services: IndexerServices & Pick<CoreServices, 'network' | 'lifecycle' | 'settings'>,
   transferState: ReadonlyStore<{ isTransferring: boolean }>,
@@ -63,7 +63,9 @@ export function startIndexingService(
     requestBook(bookId) {
       requestedBookId = bookId;
       indexer.reloadTargets();
-      return () => void (requestedBookId = null);
+      return () => {
+        requestedBookId = null;
+      };
     },
     async clearIndex() {
       await settings.updateSettings({ indexingPaused: true, largeIndexAllowed: false });

@@ -11,7 +11,7 @@ export interface IndexingStatus {
   pendingBookCount: number;
   pendingCost: IndexingCost;
   indexedBooksById: ReadonlyMap<string, Book>;
-  /** Increases whenever a book becomes searchable, also in a new edition. */
+  /** Increases whenever a book becomes searchable, also in a new version. */
   revision: number;
   failedBookIds: ReadonlySet<string>;
   indexByteCount: number;

@@ -9,7 +9,7 @@ import { getPageKey, getPageKeyRange, PAGE_KEYS_PER_ENTRY } from './pageKeys';
 export const MAX_HIT_COUNT = 200;
 export const MAX_HITS_PER_BOOK = 20;
 
-/** The limit of the search field. Each character adds a trigram lookup to the query. */
+/** The `maxLength` of the search field. Each character adds a trigram lookup to the query. */
 export const MAX_QUERY_LENGTH = 120;
 
 /**

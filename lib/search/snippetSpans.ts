@@ -19,8 +19,8 @@ const INITIAL_ALEF_PATTERN = /^[\u0622\u0623\u0625\u0627\u0671]\p{M}*/u;
 
 /** Lam followed by alef is one glyph, so a match that holds half of it is extended over the other half. */
 function includeLigatures({ before, match, after }: Snippet): Snippet {
-  const lam = (INITIAL_ALEF_PATTERN.test(match) && FINAL_LAM_PATTERN.exec(before)?.[0]) || '';
-  const alef = (FINAL_LAM_PATTERN.test(match) && INITIAL_ALEF_PATTERN.exec(after)?.[0]) || '';
+  const lam = INITIAL_ALEF_PATTERN.test(match) ? (FINAL_LAM_PATTERN.exec(before)?.[0] ?? '') : '';
+  const alef = FINAL_LAM_PATTERN.test(match) ? (INITIAL_ALEF_PATTERN.exec(after)?.[0] ?? '') : '';
   return {
     before: before.slice(0, before.length - lam.length),
     match: lam + match + alef,

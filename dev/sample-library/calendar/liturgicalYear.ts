@@ -1,7 +1,7 @@
 /** Rules of the Coptic year 1743. A `dayIndex` counts from 0 on its first day. */
 
 export const DAYS_PER_MONTH = 30;
-export const DAYS_IN_YEAR = 366;
+export const DAYS_PER_YEAR = 366;
 
 const TUESDAY = 2;
 const WEDNESDAY = 3;

@@ -1,6 +1,6 @@
 import {
-  DAYS_IN_YEAR,
   DAYS_PER_MONTH,
+  DAYS_PER_YEAR,
   getCivilDate,
   getDayIndex,
   getFastingRule,
@@ -29,7 +29,7 @@ export function renderCalendar(): string {
 }
 
 function renderMonth(month: Month, firstDayIndex: number): string {
-  const dayCount = Math.min(DAYS_PER_MONTH, DAYS_IN_YEAR - firstDayIndex);
+  const dayCount = Math.min(DAYS_PER_MONTH, DAYS_PER_YEAR - firstDayIndex);
   const dayIndexes = Array.from({ length: dayCount }, (_, offset) => firstDayIndex + offset);
   return `
     <section class="month">
