@@ -25,8 +25,9 @@ export type IndexingLimit = 'cellular' | 'indexSize' | 'lowStorage';
 
 export type StopReason = IndexingLimit | 'offline' | 'unreachable' | 'paused' | 'storageFull' | 'downloading';
 
-export interface IndexingConditions
-  extends NetworkState, Pick<Settings, 'wifiOnly' | 'indexingPaused' | 'largeIndexAllowed'> {
+export const INDEXING_SETTING_KEYS = ['wifiOnly', 'indexingPaused', 'largeIndexAllowed'] as const;
+
+export interface IndexingConditions extends NetworkState, Pick<Settings, (typeof INDEXING_SETTING_KEYS)[number]> {
   /** True after a series of connection, server or write errors. */
   hasRepeatedErrors: boolean;
   /** True while a PDF is being downloaded. */

@@ -3,6 +3,7 @@ import { createIndexingHarness } from '@/test/support/indexingHarness';
 import { seedInstalledBook } from '@/test/support/searchIndex';
 import { waitUntil } from '@/test/support/waitUntil';
 
+import { Indexer } from './indexer';
 import { MAX_CONSECUTIVE_ERRORS } from './indexingJobs';
 import { startIndexingService } from './indexingService';
 
@@ -14,7 +15,10 @@ beforeEach(async () => {
   harness = await createIndexingHarness(BOOK_IDS);
 });
 
-afterEach(() => harness.close());
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await harness.close();
+});
 
 async function startStalledIndexing() {
   harness.server.setFault({ type: 'stall' });
@@ -63,6 +67,15 @@ describe('scheduling', () => {
     await harness.waitForPhase('idle');
 
     expect(harness.getRequestedBookIds().sort()).toEqual(BOOK_IDS);
+  });
+
+  it('requests no update when an unrelated setting changes', async () => {
+    await harness.startIndexing();
+    const requestUpdate = jest.spyOn(Indexer.prototype, 'requestUpdate');
+
+    await harness.settings.updateSettings({ brightness: 0.5 });
+
+    expect(requestUpdate).not.toHaveBeenCalled();
   });
 
   it('indexes the books that a pause interrupted when it resumes', async () => {

@@ -2,7 +2,7 @@ import type { CoreServices } from '@/lib/coreServices';
 import type { ReadonlyStore } from '@/lib/platform/readonlyStore';
 
 import { Indexer, type IndexerServices } from './indexer';
-import type { IndexingLimit } from './indexingPolicy';
+import { INDEXING_SETTING_KEYS, type IndexingLimit } from './indexingPolicy';
 import type { IndexingStatus } from './indexingStatus';
 
 /** The indexer reads the whole catalog, so at launch it waits for the first screen's queries. */
@@ -49,7 +49,10 @@ export function startIndexingService(
       if (isForeground) indexer.retryFailedBooks();
     }),
     transferState.subscribe(() => indexer.requestUpdate()),
-    settings.subscribe(() => indexer.requestUpdate()),
+    // An update reads every index entry, and a drag of the brightness slider changes the settings on each frame.
+    settings.subscribe((values, previousValues) => {
+      if (INDEXING_SETTING_KEYS.some((key) => values[key] !== previousValues[key])) indexer.requestUpdate();
+    }),
   ];
 
   return {
