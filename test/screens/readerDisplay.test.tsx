@@ -64,7 +64,7 @@ describe('brightness', () => {
     await expectScreenState(platform, { brightness: 0.8 });
   });
 
-  it('goes no lower than 0.2', async () => {
+  it('is clamped to a minimum of 0.2', async () => {
     const platform = await renderDimmedReader();
     await pressButton('Display');
 
