@@ -3,7 +3,7 @@ import path from 'node:path';
 import { getErrorCode, getErrorMessage } from '../errorDetails';
 import { MAX_PAGE_COUNT } from './pdf/document';
 import type { PdfSummary } from './pdf/inspectPdf';
-import type { PdfErrorCode } from './pdf/processPdf';
+import type { PdfErrorCode } from './pdf/PdfError';
 import type { ImportRequest, PdfTaskResult } from './pdfWorker';
 import { RowError, type RowReference } from './RowError';
 import type { StoredContent } from './storedContent';

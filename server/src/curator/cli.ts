@@ -11,8 +11,8 @@ import { formatBookList } from './output/formatBookList';
 import { formatReport } from './output/formatReport';
 import { createProgressDisplay } from './output/progressDisplay';
 import { PdfWorkerClient } from './PdfWorkerClient';
-import type { OcrMode } from './publishing/planBook';
 import { publishSpreadsheet } from './publishing/publishSpreadsheet';
+import { OCR_MODES, type OcrMode } from './text/runWithTextExtractor';
 
 const STORAGE_LOCK = {
   name: 'storage',
@@ -65,7 +65,7 @@ program
       // If "--" is omitted from "npm run curator --", npm consumes the flag and sets this variable instead.
       .env('npm_config_dry_run'),
   )
-  .addOption(new Option('--ocr <mode>', 'recognize the text of scanned pages').choices(['auto', 'off']).default('auto'))
+  .addOption(new Option('--ocr <mode>', 'recognize the text of scanned pages').choices(OCR_MODES).default('auto'))
   .action(runPublishCommand);
 
 program

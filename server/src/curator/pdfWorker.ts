@@ -1,7 +1,8 @@
 /** The tasks that run in a worker thread. `PdfWorkerClient` calls them. */
 import { FileStorage } from '../files/FileStorage';
 import { inspectPdf, type PdfSummary } from './pdf/inspectPdf';
-import { PdfError, processPdf, type PdfErrorCode, type ProcessPdfOptions } from './pdf/processPdf';
+import { PdfError, type PdfErrorCode } from './pdf/PdfError';
+import { processPdf, type ProcessPdfOptions } from './pdf/processPdf';
 import type { SourceFile } from './publishing/loadSourceBooks';
 import { storeContent, type StoredContent } from './storedContent';
 import type { WorkerTask } from './WorkerPool';
@@ -24,7 +25,7 @@ export function runImport({ input, heartbeatPort }: WorkerTask<ImportRequest>): 
     const pdf = await processPdf({
       ...options,
       pdfPath: pdfFile.path,
-      onProgress: ({ completedPageCount }) => {
+      onProgress: (completedPageCount) => {
         heartbeatPort.postMessage(completedPageCount);
       },
     });

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { withDocument, withPage, type PdfPage } from '../../src/curator/pdf/document';
+import { runWithDocument, runWithPage, type PdfPage } from '../../src/curator/pdf/document';
 import { processPdf, type ProcessPdfOptions } from '../../src/curator/pdf/processPdf';
 import { loadBitmap, renderPage } from '../../src/curator/pdf/renderPage';
 import { createPdf, type TestPage } from '../createPdf';
@@ -22,9 +22,9 @@ export async function processTestPdf(pdf: Buffer, options: Partial<ProcessPdfOpt
   return processPdf({ pdfPath, language: 'en', ocrMode: 'off', allowTextExtraction: false, ...options });
 }
 
-export async function withTestPage<T>(page: TestPage, callback: (page: PdfPage) => T): Promise<T> {
+export async function runWithTestPage<T>(page: TestPage, callback: (page: PdfPage) => T): Promise<T> {
   const pdfPath = await writeTestFile(await createPdf({ pages: [page] }));
-  return withDocument(pdfPath, (document) => withPage(document, 1, callback));
+  return runWithDocument(pdfPath, (document) => runWithPage(document, 1, callback));
 }
 
 /** Draws Arabic lines. The text layer holds `getStoredWord(word)` for each word, which need not be what is printed. */
@@ -46,7 +46,7 @@ export function drawArabicLines(
 
 /** Returns a page that shows `page` as an image, with `stamp` as its only real text. */
 export async function scanPage(page: TestPage, stamp = ''): Promise<TestPage> {
-  const bitmap = await withTestPage(page, (loadedPage) => renderPage(loadedPage, { width: 1800, height: 1800 }));
+  const bitmap = await runWithTestPage(page, (loadedPage) => renderPage(loadedPage, { width: 1800, height: 1800 }));
   const image = await loadBitmap(bitmap).jpeg().toBuffer();
   return (document) => document.image(image, 0, 0, { width: document.page.width }).text(stamp, 36, 520);
 }

@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 
-import { withPage, type PdfDocument } from './document';
+import { runWithPage, type PdfDocument } from './document';
 import { loadBitmap, renderPage, type Size } from './renderPage';
 
 /** Three device pixels per point for the largest cover that the app shows. */
@@ -22,7 +22,7 @@ export async function createCover(document: PdfDocument, coverImagePath?: string
 }
 
 function renderFirstPage(document: PdfDocument): Promise<Sharp> {
-  return withPage(document, 1, (page) => loadBitmap(renderPage(page, COVER_BOUNDS)));
+  return runWithPage(document, 1, (page) => loadBitmap(renderPage(page, COVER_BOUNDS)));
 }
 
 function loadCoverImage(imagePath: string): Sharp {

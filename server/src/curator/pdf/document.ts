@@ -26,7 +26,7 @@ export interface PdfPage {
 }
 
 /** Opens the PDF for the duration of `callback`. Throws a PdfError if it cannot be published. */
-export async function withDocument<T>(
+export async function runWithDocument<T>(
   pdfPath: string,
   callback: (document: PdfDocument) => T | Promise<T>,
 ): Promise<T> {
@@ -42,7 +42,7 @@ export async function withDocument<T>(
 }
 
 /** Loads the page with the 1-based `pageNumber` for the duration of `callback`. */
-export async function withPage<T>(
+export async function runWithPage<T>(
   document: PdfDocument,
   pageNumber: number,
   callback: (page: PdfPage) => T | Promise<T>,

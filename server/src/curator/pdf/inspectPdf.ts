@@ -1,4 +1,4 @@
-import { withDocument, type PdfDocument } from './document';
+import { runWithDocument, type PdfDocument } from './document';
 import { PdfError } from './PdfError';
 import { pdfium, readNumbers } from './pdfium';
 
@@ -9,7 +9,7 @@ export interface PdfSummary {
 
 /** Opens the PDF without parsing the content of any page. Throws the same PdfError as processPdf would. */
 export function inspectPdf(pdfPath: string): Promise<PdfSummary> {
-  return withDocument(pdfPath, (document) => {
+  return runWithDocument(pdfPath, (document) => {
     for (let pageNumber = 1; pageNumber <= document.pageCount; pageNumber++) checkPageExists(document, pageNumber);
     return { pageCount: document.pageCount, isCopyRestricted: !document.allowsCopying };
   });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { withTestPage } from '../../../test/support/testPdfs';
+import { runWithTestPage } from '../../../test/support/testPdfs';
 import { listRuledLines } from './pageGraphics';
 
 it.each([
@@ -8,7 +8,7 @@ it.each([
   ['a cell background', 200, 20, 0],
   ['the outline of a narrow letter', 0.9, 8, 0],
 ])('counts the ruled lines of %s', async (_name, width, height, expectedCount) => {
-  const ruledLines = await withTestPage((document) => document.rect(50, 50, width, height).fill(), listRuledLines);
+  const ruledLines = await runWithTestPage((document) => document.rect(50, 50, width, height).fill(), listRuledLines);
 
   expect(ruledLines).toHaveLength(expectedCount);
 });

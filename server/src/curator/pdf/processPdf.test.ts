@@ -33,10 +33,7 @@ describe('document', () => {
 
     await processTestPdf(await createPdf({ pages: ['One', 'Two'] }), { onProgress });
 
-    expect(onProgress.mock.calls).toEqual([
-      [{ completedPageCount: 1, pageCount: 2 }],
-      [{ completedPageCount: 2, pageCount: 2 }],
-    ]);
+    expect(onProgress.mock.calls).toEqual([[1], [2]]);
   });
 
   it('reports progress while it samples pages', async () => {
@@ -44,7 +41,7 @@ describe('document', () => {
 
     await processTestPdf(await createPdf(), { onProgress, ocrMode: 'auto' });
 
-    expect(onProgress).toHaveBeenNthCalledWith(1, { completedPageCount: 0, pageCount: 1 });
+    expect(onProgress).toHaveBeenNthCalledWith(1, 0);
   });
 
   it.each([

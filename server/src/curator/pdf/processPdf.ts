@@ -1,42 +1,36 @@
 import type { BookLanguage } from '../../catalog/bookLanguage';
+import type { BookRecord } from '../../catalog/catalogTables';
 import type { PageText } from '../text/extractPageText';
 import { removeStamps } from '../text/scannedPages';
 import { LETTER } from '../text/scripts';
-import { withTextExtractor, type TextExtractor } from '../text/withTextExtractor';
+import { runWithTextExtractor, type OcrMode, type TextExtractor } from '../text/runWithTextExtractor';
 import { createCover, type Cover } from './cover';
-import { withDocument, withPage, type PdfDocument } from './document';
+import { runWithDocument, runWithPage, type PdfDocument } from './document';
 import type { Bitmap } from './renderPage';
 import { createThumbnailSheet, renderThumbnail, TILES_PER_SHEET } from './thumbnails';
-
-export { PdfError, type PdfErrorCode } from './PdfError';
 
 /** Increment when the same PDF would give different output, so that the next publish processes every book again. */
 export const EXTRACTOR_VERSION = 3;
 
-export interface PdfProgress {
-  completedPageCount: number;
-  pageCount: number;
-}
-
 export interface ProcessPdfOptions {
   pdfPath: string;
   language: BookLanguage;
-  ocrMode: 'auto' | 'off';
+  ocrMode: OcrMode;
   /** Extracts the text even if the PDF forbids copying. */
   allowTextExtraction: boolean;
   coverImagePath?: string;
-  onProgress?: (progress: PdfProgress) => void;
+  onProgress?: (completedPageCount: number) => void;
 }
 
 export interface ProcessedPdf {
   pageCount: number;
   hasOutline: boolean;
-  pageDirection: 'ltr' | 'rtl';
+  pageDirection: BookRecord['detectedPageDirection'];
   cover: Cover;
   thumbnailSheets: Buffer[];
   /** Pages without text are omitted. */
   pages: { page: number; text: string }[];
-  textStatus: 'searchable' | 'no-text' | 'copy-restricted';
+  textStatus: BookRecord['textStatus'];
   ocrPageCount: number;
 }
 
@@ -44,14 +38,14 @@ export interface ProcessedPdf {
 export function processPdf(options: ProcessPdfOptions): Promise<ProcessedPdf> {
   const { language, ocrMode, onProgress } = options;
 
-  return withDocument(options.pdfPath, async (document) => {
+  return runWithDocument(options.pdfPath, async (document) => {
     const { pageCount, hasOutline } = document;
-    const reportProgress = (completedPageCount = 0) => onProgress?.({ completedPageCount, pageCount });
+    const reportProgress = (completedPageCount = 0) => onProgress?.(completedPageCount);
     const cover = await createCover(document, options.coverImagePath);
 
     const canExtractText = document.allowsCopying || options.allowTextExtraction;
     const { thumbnailSheets, pageTexts } = canExtractText
-      ? await withTextExtractor(document, { language, ocrMode, onPageSampled: reportProgress }, (extractText) =>
+      ? await runWithTextExtractor(document, { language, ocrMode, onPageSampled: reportProgress }, (extractText) =>
           processPages(document, reportProgress, extractText),
         )
       : await processPages(document, reportProgress);
@@ -82,7 +76,7 @@ async function processPages(
   const pageTexts: PageText[] = [];
 
   for (let pageNumber = 1; pageNumber <= document.pageCount; pageNumber++) {
-    await withPage(document, pageNumber, async (page) => {
+    await runWithPage(document, pageNumber, async (page) => {
       thumbnails.push(renderThumbnail(page));
       if (extractText) pageTexts.push(await extractText(page));
     });

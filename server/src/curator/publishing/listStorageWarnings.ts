@@ -2,7 +2,7 @@ import type { BookRecord } from '../../catalog/catalogTables';
 import type { FileStorage } from '../../files/FileStorage';
 import { isContentStored } from '../storedContent';
 
-/** Detects a storage directory that is not the server's. It is no error, because publishing also refills a lost one. */
+/** Detects a storage directory that is not the server's. Not an error, because publishing also restores lost files. */
 export function listStorageWarnings(storage: FileStorage, books: BookRecord[]): string[] {
   const publishedBooks = books.filter(({ isPublished }) => isPublished);
   const missingCount = publishedBooks.filter((book) => !isContentStored(storage, book)).length;

@@ -2,12 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import type { BookRecord } from '../../catalog/catalogTables';
 import { hashContent } from '../../files/contentHash';
 import type { FileStorage } from '../../files/FileStorage';
-import { EXTRACTOR_VERSION, type ProcessPdfOptions } from '../pdf/processPdf';
+import { EXTRACTOR_VERSION } from '../pdf/processPdf';
 import { isContentStored, type StoredContent } from '../storedContent';
+import type { OcrMode } from '../text/runWithTextExtractor';
 import type { BookMatch } from './BookMatcher';
 import type { SourceBook } from './loadSourceBooks';
-
-export type OcrMode = ProcessPdfOptions['ocrMode'];
 
 /** The columns of a book that are known without processing its PDF. */
 export type BookMetadata = Omit<BookRecord, keyof StoredContent>;

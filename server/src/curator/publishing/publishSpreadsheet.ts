@@ -5,11 +5,12 @@ import type { Library } from '../library';
 import type { PdfWorkerClient } from '../PdfWorkerClient';
 import { RowErrorCollector, type RowError } from '../RowError';
 import { listContentHashes, type StoredContent } from '../storedContent';
+import type { OcrMode } from '../text/runWithTextExtractor';
 import { BookMatcher } from './BookMatcher';
 import { checkPlan, type CheckedPlan } from './checkPlan';
 import { listStorageWarnings } from './listStorageWarnings';
 import { loadSourceBooks } from './loadSourceBooks';
-import { planBook, type OcrMode } from './planBook';
+import { planBook } from './planBook';
 import { ProgressTracker, type PublishProgress } from './ProgressTracker';
 import { unifySpellings } from './unifySpellings';
 

@@ -13,7 +13,7 @@ import { SAVE_AS_REMEDY } from './readTables';
 const MAX_NAME_LENGTH = 300;
 
 /** Excel's plain "CSV" format saves each Arabic or Coptic letter as a question mark. */
-const LOST_LETTERS = '???';
+const LOSSY_ENCODING_MARKER = '???';
 
 /** #N/A, #DIV/0!, #NAME? and the like, which Excel translates: #NV, #WERT!, #NOM? */
 const FORMULA_ERROR_PATTERN = /^#(N\/?[A-Z]|[A-Z/0]+[!?])$/;
@@ -22,7 +22,7 @@ const requiredTextSchema = z.string('The cell is empty. Fill it in, or delete th
 
 const nameSchema = requiredTextSchema
   .max(MAX_NAME_LENGTH, `The text is longer than ${MAX_NAME_LENGTH} characters. Shorten it.`)
-  .refine((text) => !text.includes(LOST_LETTERS), `Letters were saved as question marks. ${SAVE_AS_REMEDY}`)
+  .refine((text) => !text.includes(LOSSY_ENCODING_MARKER), `Letters were saved as question marks. ${SAVE_AS_REMEDY}`)
   .refine((text) => !FORMULA_ERROR_PATTERN.test(text), 'The cell holds a formula error. Type the text in.');
 
 const pathSchema = requiredTextSchema.transform((text) => path.posix.normalize(text.replaceAll('\\', '/')));

@@ -9,7 +9,7 @@ import { buildLines, joinLines, type TextLine } from './textLines';
 import { countLetters, isArabicLine, partitionArabicLines, selectReadableLines } from './textQuality';
 
 /** A correct text layer measures just under 1, because OCR makes errors too. */
-const MIN_SOUND_ACCURACY = 0.98;
+const MIN_ACCEPTABLE_ACCURACY = 0.98;
 /** Below this, a word that OCR cannot confirm is more likely wrong than right. */
 const MIN_CORRECTABLE_ACCURACY = 0.5;
 
@@ -56,7 +56,7 @@ async function applyOcr(page: PdfPage, layer: TextLayer, ocr: OcrContext): Promi
   const { lines, readableLines, isScanned } = layer;
   const arabicAccuracy = estimatePageAccuracy(layer, ocr);
   if (arabicAccuracy < MIN_CORRECTABLE_ACCURACY) return replaceArabicLines(page, layer, ocr);
-  if (arabicAccuracy < MIN_SOUND_ACCURACY && lines.some(isArabicLine)) return correctArabicWords(page, lines, ocr);
+  if (arabicAccuracy < MIN_ACCEPTABLE_ACCURACY && lines.some(isArabicLine)) return correctArabicWords(page, lines, ocr);
 
   const model = OCR_MODELS[ocr.language];
   const isIncomplete = isScanned || countLetters(lines) - countLetters(readableLines) >= MIN_BODY_LETTER_COUNT;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { scanPage, withTestPage } from '../../../test/support/testPdfs';
+import { scanPage, runWithTestPage } from '../../../test/support/testPdfs';
 import { isScannedPage, MIN_BODY_LETTER_COUNT, removeStamps } from './scannedPages';
 
 describe('isScannedPage', () => {
@@ -7,7 +7,7 @@ describe('isScannedPage', () => {
     [MIN_BODY_LETTER_COUNT - 1, true],
     [MIN_BODY_LETTER_COUNT, false],
   ])('for a full-page image with %i letters of text is %s', async (letterCount, expected) => {
-    expect(await withTestPage(await scanPage('Amen'), (page) => isScannedPage(page, letterCount))).toBe(expected);
+    expect(await runWithTestPage(await scanPage('Amen'), (page) => isScannedPage(page, letterCount))).toBe(expected);
   });
 
   it.each([
@@ -18,7 +18,7 @@ describe('isScannedPage', () => {
       for (let index = 0; index < outlineCount; index++) document.circle(index % 400, 100, 2).fill();
     };
 
-    expect(await withTestPage(drawOutlines, (page) => isScannedPage(page, 0))).toBe(expected);
+    expect(await runWithTestPage(drawOutlines, (page) => isScannedPage(page, 0))).toBe(expected);
   });
 });
 

@@ -37,7 +37,7 @@ export interface OcrWord {
 
 /**
  * Runs Tesseract offline and returns the words of each line. `hiddenLines` are left out of the image, so that the model
- * does not misread text in other scripts. A model is loaded on first use, so a book that needs no OCR pays nothing.
+ * does not misread text in other scripts. A model is loaded on first use, so a book that needs no OCR loads none.
  */
 export class OcrEngine {
   private readonly workers = new Map<string, Tesseract.Worker>();
@@ -64,7 +64,7 @@ export class OcrEngine {
   ): Promise<OcrWord[][]> {
     const worker = this.workers.get(model) ?? (await startWorker(model));
     this.workers.set(model, worker);
-    // Inversion is a second pass over every doubtful line, as light text on a dark ground.
+    // Inversion is a second pass over every doubtful line, as light text on a dark background.
     await worker.setParameters({ tessedit_pageseg_mode: segmentationMode, tessedit_do_invert: '0' });
 
     const hiddenText = hiddenLines.flatMap(({ glyphs }) => glyphs.map(({ run }) => run.textObject));

@@ -72,7 +72,7 @@ function getOverlapRatio(extent: Extent, other: Extent): number {
   return (Math.min(extent.right, other.right) - Math.max(extent.left, other.left)) / (extent.right - extent.left);
 }
 
-/** Allows for Tesseract's habitual errors: it drops letters at a word's edge, and reads the Arabic comma as a hamza. */
+/** Allows for Tesseract's systematic errors: it drops letters at a word's edge, and reads the Arabic comma as a hamza. */
 function isSameWord(layerText: string, ocrText: string): boolean {
   const layerWord = foldArabic(layerText);
   const ocrWord = foldArabic(ocrText);

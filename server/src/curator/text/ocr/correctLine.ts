@@ -9,7 +9,7 @@ const IMPOSSIBLE_SPELLINGS = {
   repeatedMark: /(\p{M})\1/u,
   tanweenInsideWord: /[\u064b-\u064d](?![\u0627\u0649])\p{Lo}/u,
 };
-/** Tesseract underrates itself on Arabic: most words that it scores 0.7 are right. */
+/** Tesseract's confidence is biased low on Arabic: most words that it scores 0.7 are right. */
 const CONFIDENCE_BIAS = 0.2;
 
 /**

@@ -1,5 +1,5 @@
 import type { BookLanguage } from '../../../catalog/bookLanguage';
-import { withPage, type PdfDocument, type PdfPage } from '../../pdf/document';
+import { runWithPage, type PdfDocument, type PdfPage } from '../../pdf/document';
 import { readGlyphs } from '../../pdf/readGlyphs';
 import { MIN_BODY_LETTER_COUNT } from '../scannedPages';
 import { buildLines } from '../textLines';
@@ -12,7 +12,7 @@ const SAMPLE_POSITIONS = [4, 2, 6, 3, 5, 1, 7, 0].map((eighths) => eighths / 8);
 const MAX_SAMPLE_PAGE_COUNT = 4;
 /** Sampling stops early at this many words, which measure accuracy to about one percentage point. */
 const SUFFICIENT_WORD_COUNT = 250;
-/** With fewer words, a single OCR error would condemn the book. */
+/** With fewer words, a single OCR error would lower the accuracy by more than 0.1. */
 const MIN_WORD_COUNT = 10;
 /** Tesseract is rarely wrong about a word that it scores this high. */
 const MIN_REFERENCE_CONFIDENCE = 0.85;
@@ -29,7 +29,7 @@ export async function measureArabicAccuracy(document: PdfDocument, options: Samp
   const samples: AlignedWord[][] = [];
 
   for (const pageNumber of pageNumbers) {
-    const sample = await withPage(document, pageNumber, (page) => samplePage(page, options));
+    const sample = await runWithPage(document, pageNumber, (page) => samplePage(page, options));
     options.onPageSampled?.();
     if (sample) samples.push(sample);
     if (samples.length === MAX_SAMPLE_PAGE_COUNT || samples.flat().length >= SUFFICIENT_WORD_COUNT) break;

@@ -4,16 +4,20 @@ import { extractPageText, type PageText } from './extractPageText';
 import { measureArabicAccuracy } from './ocr/measureArabicAccuracy';
 import { OcrEngine } from './ocr/OcrEngine';
 
+export const OCR_MODES = ['auto', 'off'] as const;
+
+export type OcrMode = (typeof OCR_MODES)[number];
+
 export type TextExtractor = (page: PdfPage) => Promise<PageText>;
 
 interface TextExtractorOptions {
   language: BookLanguage;
-  ocrMode: 'auto' | 'off';
+  ocrMode: OcrMode;
   onPageSampled?: () => void;
 }
 
-/** Decides once how far the book's text layer can be trusted, and gives `callback` an extractor for its pages. */
-export async function withTextExtractor<T>(
+/** Measures the accuracy of the book's text layer once, and gives `callback` an extractor for its pages. */
+export async function runWithTextExtractor<T>(
   document: PdfDocument,
   { language, ocrMode, onPageSampled }: TextExtractorOptions,
   callback: (extractText: TextExtractor) => Promise<T>,
