@@ -22,36 +22,48 @@ function useStatusText(file: BookFile): string {
   return t('timeLeft', { duration: formatDuration(remainingMs) });
 }
 
-export function DownloadProgress({ file }: { file: BookFile }) {
+function TransferredBytes({ file }: { file: BookFile }) {
   const { t } = useTranslation('downloads');
   const { formatPercent, formatSizeProgress } = useLocale().formatter;
-  const statusText = useStatusText(file);
   const { title, fileSize } = file.book;
   const fraction = file.storedBytes / fileSize;
-  const statusColor = file.errorCode ? 'error' : 'textSecondary';
+  const color = file.isTransferring ? 'accent' : 'textSecondary';
 
   return (
-    <View>
+    <>
       <View style={styles.row}>
         <View style={styles.bar}>
-          <ProgressBar
-            fraction={fraction}
-            label={t('progressLabel', { title })}
-            color={file.isTransferring ? 'accent' : statusColor}
-          />
+          <ProgressBar fraction={fraction} label={t('progressLabel', { title })} color={color} />
         </View>
-        <AppText variant="label" color={file.isTransferring ? 'accent' : 'textSecondary'} style={styles.figures}>
+        <AppText variant="label" color={color} style={styles.figures}>
           {formatPercent(fraction)}
         </AppText>
       </View>
-      <View style={[styles.row, styles.details]}>
-        <AppText variant="caption" color="textSecondary" style={styles.figures}>
-          {formatSizeProgress(file.storedBytes, fileSize)}
+      <AppText variant="caption" color="textSecondary" style={styles.figures}>
+        {formatSizeProgress(file.storedBytes, fileSize)}
+      </AppText>
+    </>
+  );
+}
+
+/** The status has its own line, so that a row keeps its height while the figures change. */
+export function DownloadProgress({ file }: { file: BookFile }) {
+  const { formatSize } = useLocale().formatter;
+  const statusText = useStatusText(file);
+  const hasStarted = file.storedBytes > 0 || file.isTransferring || file.isBackingOff;
+
+  return (
+    <View>
+      <AppText variant="secondary" color={file.errorCode ? 'error' : 'textSecondary'}>
+        {statusText}
+      </AppText>
+      {hasStarted ? (
+        <TransferredBytes file={file} />
+      ) : (
+        <AppText variant="caption" color="textSecondary">
+          {formatSize(file.book.fileSize)}
         </AppText>
-        <AppText variant="caption" color={statusColor} style={styles.status}>
-          {statusText}
-        </AppText>
-      </View>
+      )}
     </View>
   );
 }
@@ -59,7 +71,5 @@ export function DownloadProgress({ file }: { file: BookFile }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
   bar: { flex: 1 },
-  details: { flexWrap: 'wrap', justifyContent: 'space-between', marginTop: 2 },
-  figures: { flexShrink: 1, fontVariant: ['tabular-nums'] },
-  status: { flexShrink: 1 },
+  figures: { fontVariant: ['tabular-nums'] },
 });

@@ -1,16 +1,18 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 
 import { BrowseLibraryButton } from '@/components/navigation/BrowseLibraryButton';
 import { CardListItem } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/layout';
 import { useBookUpdates } from '@/hooks/downloads/useBookUpdates';
 import { useInstalledBooks } from '@/hooks/downloads/useInstalledBooks';
 import { usePendingBookIds } from '@/hooks/downloads/useQueue';
 import { useListContentStyle } from '@/hooks/useContentStyle';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { InstalledRow } from './list/InstalledRow';
 import { PendingRow } from './list/PendingRow';
@@ -58,10 +60,19 @@ function NoDownloads() {
   );
 }
 
-/** The Downloaded segment of My Books. */
+function StorageLink() {
+  return (
+    <Touchable onPress={openStorage}>
+      <StorageSummary hasChevron />
+    </Touchable>
+  );
+}
+
+/** The Downloaded segment of My Books. At large text the storage summary fills the screen, so it follows the books. */
 export function DownloadsList() {
   const sections = useSections();
   const contentStyle = useListContentStyle();
+  const { isStacked } = useWindowLayout();
 
   return (
     <SectionList<string, Section>
@@ -74,13 +85,15 @@ export function DownloadsList() {
         </CardListItem>
       )}
       stickySectionHeadersEnabled={false}
-      ListHeaderComponent={
-        <Touchable onPress={openStorage}>
-          <StorageSummary hasChevron />
-        </Touchable>
-      }
+      ListHeaderComponent={isStacked ? null : StorageLink}
+      ListFooterComponent={isStacked ? StorageLink : null}
+      ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={NoDownloads}
       contentContainerStyle={contentStyle}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { marginTop: SPACING.lg },
+});

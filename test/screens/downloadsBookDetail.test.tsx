@@ -90,6 +90,19 @@ it('shows the needed, free and missing space of a refused download', async () =>
   expect(screen.getByText('Free up 19.3 MB, then try again.')).toBeVisible();
 });
 
+it('leads from a refused download to the reading cache when that holds the space', async () => {
+  const cachedBook = await app.publishBook({ id: 'cached' });
+  app.downloads.openBook(cachedBook);
+  await app.waitUntilSettled(cachedBook);
+  app.fileStore.setFreeByteCount(0);
+  await renderScreen('/book/psalms');
+  await pressButton('Download');
+
+  await pressButton('Manage downloads');
+
+  expect(await screen.findByRole('button', { name: /Remove books read online/ })).toBeEnabled();
+});
+
 it('translates the background notification', async () => {
   await app.stallMidTransfer(book);
 

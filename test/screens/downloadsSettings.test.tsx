@@ -39,6 +39,17 @@ it('removes all downloads and leaves notes, bookmarks and progress', async () =>
   expect(await readUserRecords()).toEqual(expectedRecords);
 });
 
+it('warns before "Remove all downloads" deletes a book that cannot be downloaded again', async () => {
+  const book = await app.publishBook();
+  await app.downloadBook(book);
+  app.server.unpublishBook(book.id);
+  await renderScreen('/settings');
+
+  await pressButton('Remove all downloads');
+
+  expect(await screen.findByText(/^Some of these books have left the library/)).toBeVisible();
+});
+
 describe('with a downloaded book and a cached one', () => {
   let installedBook;
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { useQueueCommand } from '@/hooks/downloads/useQueue';
 import type { TransferErrorCode } from '@/lib/downloads/transfer/transferError';
 
-import { openDownloads } from '../routes';
+import { ManageDownloadsButton } from '../storage/ManageDownloadsButton';
 import { GateError } from './GateError';
 
 export function FailedState({ bookId, errorCode }: { bookId: string; errorCode: TransferErrorCode }) {
@@ -21,7 +21,7 @@ export function FailedState({ bookId, errorCode }: { bookId: string; errorCode: 
       message={t(`remedy.${errorCode}`)}
     >
       <Button label={t('common:actions.retry')} onPress={() => sendCommand({ type: 'resume', bookId })} />
-      {isDiskFull && <Button label={t('shortage.manage')} variant="outline" onPress={openDownloads} />}
+      {isDiskFull && <ManageDownloadsButton variant="outline" />}
     </GateError>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/layout';
 import { useLocale } from '@/hooks/useLocale';
 import { useNetworkState } from '@/hooks/useNetworkState';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { BookFile } from '@/lib/downloads/bookFile';
 
 import { DownloadProgress } from '../DownloadProgress';
@@ -18,11 +19,12 @@ const COVER_WIDTH = 128;
 export function FetchingState({ file }: { file: BookFile }) {
   const { t } = useTranslation(['downloads', 'common']);
   const { isCellular } = useNetworkState();
+  const { isStacked } = useWindowLayout();
   const size = useLocale().formatter.formatSize(file.book.fileSize);
 
   return (
     <View style={styles.container}>
-      <BookCover book={file.book} width={COVER_WIDTH} />
+      {!isStacked && <BookCover book={file.book} width={COVER_WIDTH} />}
       <View style={styles.section}>
         <AppText role="heading" variant="bookTitle" scale={1.2} align="center">
           {file.book.title}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,7 +10,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Book } from '@/lib/catalog/book';
 import { STORAGE_MARGIN_BYTES, type StorageShortage } from '@/lib/downloads/storageRules';
 
-import { openDownloads } from '../routes';
+import { ManageDownloadsButton } from './ManageDownloadsButton';
 
 interface SizeRowProps {
   title: string;
@@ -49,11 +48,6 @@ export function StorageShortageSheet({ books, shortage, onClose }: StorageShorta
   const { requiredBytes, freeBytes } = shortage;
   const subtitle = books.length === 1 ? books[0]?.title : t('common:bookCount', { count: books.length });
 
-  function manageDownloads() {
-    onClose();
-    openDownloads();
-  }
-
   return (
     <Sheet title={t('error.notEnoughStorage')} subtitle={subtitle} onClose={onClose}>
       <CardList>
@@ -65,7 +59,7 @@ export function StorageShortageSheet({ books, shortage, onClose }: StorageShorta
         <SizeRow title={t('shortage.free')} byteCount={freeBytes} color="error" />
       </CardList>
       <AppText color="textSecondary">{t('shortage.message', { size: formatSize(requiredBytes - freeBytes) })}</AppText>
-      <Button label={t('shortage.manage')} onPress={manageDownloads} />
+      <ManageDownloadsButton onNavigate={onClose} />
     </Sheet>
   );
 }
