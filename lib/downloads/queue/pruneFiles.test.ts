@@ -52,6 +52,10 @@ it('never evicts the open book', () => {
   expect(getRemainingIds(files)).toEqual(['open']);
 });
 
+it('keeps only the last book read when it exceeds the limit by itself', () => {
+  expect(getRemainingIds([createCachedFile('small', 10), createCachedFile('large', 300)])).toEqual(['large']);
+});
+
 it('neither counts nor evicts downloads', () => {
   const files = [createCachedFile('download', 500, { isDownload: true }), createCachedFile('cached', 100)];
 

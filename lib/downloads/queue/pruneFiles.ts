@@ -19,11 +19,13 @@ function evictOutdatedVersions(files: BookFile[]): BookFile[] {
   return files.filter((file) => !(isEvictable(file) && retainedBookIds.has(file.book.id)));
 }
 
+/** A single book above the limit stays, or a Download after reading it would fetch it again. */
 function evictLeastRecentlyUsed(files: BookFile[]): BookFile[] {
   const remainingFiles: BookFile[] = [];
   let cacheBytes = getCacheBytes(files);
   for (const file of files) {
-    if (cacheBytes > MAX_CACHE_BYTES && isEvictable(file)) cacheBytes -= getUsedBytes(file);
+    const isOnlyCachedFile = getUsedBytes(file) === cacheBytes;
+    if (cacheBytes > MAX_CACHE_BYTES && isEvictable(file) && !isOnlyCachedFile) cacheBytes -= getUsedBytes(file);
     else remainingFiles.push(file);
   }
   return remainingFiles;
