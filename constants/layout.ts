@@ -5,6 +5,7 @@ export const RADIUS = { tile: 10, card: 14, sheet: 24, pill: 999 } as const;
 export const SHADOW = {
   card: '0 1px 3px rgba(28, 25, 23, 0.06)',
   raised: '0 3px 8px rgba(28, 25, 23, 0.22)',
+  sheet: '0 0 24px rgba(28, 25, 23, 0.16)',
 } as const;
 
 export const MIN_TOUCH_SIZE = 44;

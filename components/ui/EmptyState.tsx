@@ -4,13 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-
-/** In dp of unscaled text. Short lines keep centered text balanced. */
-const MAX_WIDTH = 330;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -23,11 +19,10 @@ interface EmptyStateProps {
 
 /** An empty, offline or error state. It fills and centers in its parent, which should scroll. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
-  const { fontScale } = useWindowLayout();
   const tintStyle = { backgroundColor: useTheme().colors.accentContainer };
 
   return (
-    <View style={[styles.container, { maxWidth: MAX_WIDTH * fontScale }]}>
+    <View style={styles.container}>
       <View style={styles.illustration}>
         <View style={[StyleSheet.absoluteFill, styles.halo, tintStyle]} />
         <View style={[styles.disc, tintStyle]}>
@@ -55,7 +50,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     width: '100%',
-    paddingHorizontal: SPACING.lg,
+    maxWidth: 380,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xxl,
   },
   illustration: { padding: SPACING.md, marginBottom: SPACING.sm },

@@ -4,7 +4,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { RADIUS, SPACING } from '@/constants/layout';
+import { RADIUS, SHADOW, SPACING } from '@/constants/layout';
 import { SheetContext, SheetHostContext, type SheetBaseProps } from '@/context/SheetContext';
 import { ThemeContext } from '@/context/ThemeContext';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
@@ -49,6 +49,10 @@ export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose
   useEffect(() => registerSheet(), [registerSheet]);
   useAndroidBackButton(closeSheet);
 
+  const surfaceStyle = {
+    backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.outline}, ${SHADOW.sheet}`,
+  };
   const contentStyle = [styles.content, { paddingBottom: insets.bottom + SPACING.lg }];
 
   return (
@@ -84,7 +88,7 @@ export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose
                 topInset={insets.top + SPACING.sm}
                 handleComponent={SheetHeader}
                 backgroundComponent={null}
-                style={[styles.sheet, { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.outline}` }]}
+                style={[styles.sheet, surfaceStyle]}
                 onClose={onClose}
               >
                 {isTall ? (
