@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { clampNumber } from '@/lib/clampNumber';
-import { MASKED_LINK_CODE } from '@/lib/sync/linkCode';
+import { LINK_CODE_LENGTH } from '@/lib/sync/linkCode';
 
 /** Fits the widest group, "WWWW", in dp of unscaled text. */
 const MIN_COLUMN_WIDTH = 80;
@@ -14,18 +14,24 @@ const MAX_COLUMN_COUNT = 7;
 /** The screen's and the card's padding. */
 const HORIZONTAL_INSET = 2 * (SPACING.lg + SPACING.md);
 
+const MASKED_GROUP = '••••';
+const MASKED_GROUPS = Array.from({ length: LINK_CODE_LENGTH / MASKED_GROUP.length }, () => MASKED_GROUP);
+
 /** Lays out the groups of `code` from left to right in every language. Without `code`, they are masked. */
 export function LinkCodeGrid({ code }: { code?: string }) {
   const { DirectionView } = useServices();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowLayout();
-  const columnCount = Math.floor((width - HORIZONTAL_INSET) / (MIN_COLUMN_WIDTH * fontScale));
+  const { width, fontScale, isStacked } = useWindowLayout();
+  const fittingColumnCount = Math.floor((width - HORIZONTAL_INSET) / (MIN_COLUMN_WIDTH * fontScale));
+  const columnCount = clampNumber(fittingColumnCount, 1, MAX_COLUMN_COUNT);
   // Rounded down, so that a rounding error cannot wrap the last column.
-  const columnStyle = { width: `${Math.floor(1000 / clampNumber(columnCount, 1, MAX_COLUMN_COUNT)) / 10}%` } as const;
+  const columnStyle = { width: `${Math.floor(1000 / columnCount) / 10}%` } as const;
+  // With large text, a full grid of masked groups would push the button that reveals them off the screen.
+  const groups = code?.split(' ') ?? (isStacked ? MASKED_GROUPS.slice(0, columnCount) : MASKED_GROUPS);
 
   return (
     <DirectionView direction="ltr" aria-hidden={code === undefined} style={styles.grid}>
-      {(code ?? MASKED_LINK_CODE).split(' ').map((group, index) => (
+      {groups.map((group, index) => (
         <View key={index} style={[styles.column, columnStyle]}>
           <View style={[styles.group, { backgroundColor: colors.surfaceVariant }]}>
             <AppText

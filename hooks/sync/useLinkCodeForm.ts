@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 import { convertDigits } from '@/lib/i18n/digits';
-import { parseLinkCode, type LinkCodeProblem } from '@/lib/sync/linkCode';
+import { groupCharacters, parseLinkCode, type LinkCodeProblem } from '@/lib/sync/linkCode';
 
 export type LinkCodeFormState = ReturnType<typeof useLinkCodeForm>;
 
@@ -27,6 +27,8 @@ export function useLinkCodeForm(onLinked: () => void) {
   }
 
   function submitCode() {
+    // A refused code is easier to compare in the form that the other device shows.
+    setCode(groupCharacters(code.toUpperCase()));
     const result = parseLinkCode(code);
     if ('problem' in result) setProblem(result.problem);
     else linkMutation.mutate(result.syncKey, { onSuccess: onLinked });

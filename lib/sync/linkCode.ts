@@ -21,11 +21,10 @@ function computeChecksum(syncKey: Uint8Array): Uint8Array {
   return sha256(syncKey).subarray(0, CHECKSUM_BYTES);
 }
 
-function groupCharacters(characters: string): string {
-  return characters.replace(/.{4}(?=.)/g, '$& ');
+/** Splits each run of letters and digits into groups of four, and keeps the separators that `text` has. */
+export function groupCharacters(text: string): string {
+  return text.replace(/\w{4}(?=\w)/g, '$& ');
 }
-
-export const MASKED_LINK_CODE = groupCharacters('•'.repeat(LINK_CODE_LENGTH));
 
 /** Returns the key and its checksum in space-separated groups of four characters. */
 export function formatLinkCode(syncKey: Uint8Array): string {

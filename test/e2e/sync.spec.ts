@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { SCREEN_SIZES } from '@/dev/preview/deviceSettings';
+
 import { addNote, deleteNote, openNotesSegment } from './steps/annotations';
 import { enableSync, getSyncSwitch } from './steps/sync';
 import type { Device } from './support/device';
@@ -104,4 +106,16 @@ test('the link code runs from left to right in Arabic', async ({ device, page })
   const firstGroupBox = await page.getByLabel(CODE_GROUP_LABEL_PATTERN).nth(0).boundingBox();
   const secondGroupBox = await page.getByLabel(CODE_GROUP_LABEL_PATTERN).nth(1).boundingBox();
   expect(firstGroupBox.x).toBeLessThan(secondGroupBox.x);
+});
+
+test.describe('on a small phone with 200% text', () => {
+  test.use({ viewport: SCREEN_SIZES.smallPhone, fontScale: 2 });
+
+  test('"Show code" is on screen once sync is turned on', async ({ device, page }) => {
+    await device.launchApp({ path: '/settings/link-device', cloudAccount: 'new', settings: { uiLanguage: 'ar' } });
+
+    await page.getByRole('button', { name: 'تفعيل المزامنة' }).click();
+
+    await expect(page.getByRole('button', { name: 'إظهار الرمز' })).toBeInViewport();
+  });
 });

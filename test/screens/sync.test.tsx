@@ -224,6 +224,15 @@ describe('Link a device', () => {
     expect(field).toHaveDisplayValue(LINK_CODE);
   });
 
+  it('groups a refused code that was typed without spaces', async () => {
+    const { field } = await renderCodeForm();
+
+    fireEvent.changeText(field, '7k2m9qxa7k');
+    await submitDisplayedCode('7k2m9qxa7k');
+
+    expect(await screen.findByDisplayValue('7K2M 9QXA 7K')).toBeVisible();
+  });
+
   it.each([
     [`Z${LINK_CODE.slice(1)}`, /^This code has a typo/],
     [FIRST_GROUP, 'A code has 56 letters and digits. You entered 4.'],
