@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { useQueueCommand } from '@/hooks/downloads/useQueue';
 import type { TransferErrorCode } from '@/lib/downloads/transfer/transferError';
 
-import { ManageDownloadsButton } from '../storage/ManageDownloadsButton';
 import { GateError } from './GateError';
+import { ManageDownloadsButton } from '../storage/ManageDownloadsButton';
 
 export function FailedState({ bookId, errorCode }: { bookId: string; errorCode: TransferErrorCode }) {
   const { t } = useTranslation(['downloads', 'common']);

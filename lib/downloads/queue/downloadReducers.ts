@@ -8,8 +8,8 @@ import {
   isQueuedDownload,
   type BookFile,
 } from '../bookFile';
-import { isTransient } from '../transfer/transferError';
 import { appendFile, REQUEUED, updateFiles } from './fileList';
+import { isTransient } from '../transfer/transferError';
 
 /** An undefined `bookId` matches every book. */
 function matchesBook(file: BookFile, bookId: string | undefined): boolean {

@@ -2,10 +2,10 @@ import { createActor } from 'xstate';
 
 import { createDownload } from '@/test/factories/bookFile';
 
-import { transferBook } from '../transfer/transferBook';
-import { TransferError } from '../transfer/transferError';
 import { createQueueMachine } from './queueMachine';
 import { createTransferActor } from './transferActor';
+import { transferBook } from '../transfer/transferBook';
+import { TransferError } from '../transfer/transferError';
 
 jest.mock('../transfer/transferBook');
 

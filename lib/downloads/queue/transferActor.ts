@@ -3,10 +3,10 @@ import { fromCallback, type EventObject } from 'xstate';
 import type { BookFile } from '../bookFile';
 import type { QueueStorage } from '../queueStorage';
 import { STORAGE_MARGIN_BYTES } from '../storageRules';
+import type { TransferEvent } from './queueTypes';
 import type { TransferProgress } from '../transfer/downloadFile';
 import { transferBook, type TransferServices } from '../transfer/transferBook';
 import { TransferError, type TransferErrorCode } from '../transfer/transferError';
-import type { TransferEvent } from './queueTypes';
 
 /** However fast ranges arrive, a row renders at most four times a second. */
 const PROGRESS_INTERVAL_MS = 250;

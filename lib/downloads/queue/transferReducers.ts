@@ -1,7 +1,7 @@
 import type { BookFile } from '../bookFile';
-import { isTransient, type TransferErrorCode } from '../transfer/transferError';
 import { REQUEUED, updateFiles } from './fileList';
 import type { TransferEvent } from './queueTypes';
+import { isTransient, type TransferErrorCode } from '../transfer/transferError';
 
 /** Any progress resets the count, so a connection that keeps dropping still finishes the book. */
 const MAX_ATTEMPT_COUNT = 3;

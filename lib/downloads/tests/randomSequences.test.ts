@@ -84,7 +84,8 @@ class Simulation extends DownloadHarness {
     const files = this.getFiles();
     const hasOneFile = (bookId, predicate) =>
       files.filter((file) => file.book.id === bookId && predicate(file)).length === 1;
-    files.filter(isInstalled).forEach((file) => this.expectedBookIds.add(file.book.id));
+    // The queue of a killed process still runs here, with changes that it never stored or confirmed.
+    if (!this.isKilled) files.filter(isInstalled).forEach((file) => this.expectedBookIds.add(file.book.id));
 
     this.assertInvariant(files.filter((file) => file.isTransferring).length <= 2, 'At most 2 transfers run');
     for (const file of files.filter(({ status, isReadable }) => status === 'done' || isReadable)) {
