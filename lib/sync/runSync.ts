@@ -4,7 +4,7 @@ import { getCheckpoint, updateCheckpoint } from './checkpointRepository';
 import { exchangeRecords } from './exchangeRecords';
 import { endEnrollmentAfterErase, readEnrolledKey } from './syncEnrollment';
 import type { SyncStatus } from './syncStatus';
-import { isRefusal, type SyncStore, type SyncStoreFactory } from './syncStore';
+import { isRefusal, type SyncStoreFactory } from './syncStore';
 
 type RunServices = Pick<CoreServices, 'cloudAccount' | 'getRandomBytes' | 'network' | 'settings' | 'userDatabase'>;
 
