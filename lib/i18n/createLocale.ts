@@ -1,5 +1,4 @@
-// Hermes lacks Intl.PluralRules. Without it, i18next uses only the `one` and `other` forms.
-import 'intl-pluralrules';
+import './pluralRulesPolyfill';
 
 import { createInstance, type FormatterModule, type i18n } from 'i18next';
 
