@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,8 +17,10 @@ interface NoteEditorSheetProps {
   onClose: () => void;
 }
 
-export function NoteEditorSheet({ book, page, note, onClose }: NoteEditorSheetProps) {
+export function NoteEditorSheet({ book, page: initialPage, note, onClose }: NoteEditorSheetProps) {
   const { t } = useTranslation('annotations');
+  // A fling or a rotation can change the Reader's page while the user types.
+  const [page] = useState(initialPage);
   const saveNote = useSaveNote(book, page, note);
 
   return (

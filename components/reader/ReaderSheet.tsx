@@ -21,12 +21,6 @@ interface ReaderSheetProps {
   onClose: () => void;
 }
 
-/** Keeps its first `page`, which a fling or a rotation can change while the user types. */
-function NewNoteSheet({ book, page, onClose }: Pick<ReaderSheetProps, 'book' | 'page' | 'onClose'>) {
-  const [notePage] = useState(page);
-  return <NoteEditorSheet book={book} page={notePage} onClose={onClose} />;
-}
-
 /** The sheet that a toolbar button opened. Selecting a page in any of them closes it. */
 export function ReaderSheet({ name, book, page, chapters, onSelectPage, onClose }: ReaderSheetProps) {
   // The search sheet reopens on its hits, so that the user can visit one after another.
@@ -56,7 +50,7 @@ export function ReaderSheet({ name, book, page, chapters, onSelectPage, onClose 
     case 'goToPage':
       return <GoToPageSheet {...sheetProps} currentPage={page} />;
     case 'note':
-      return <NewNoteSheet book={book} page={page} onClose={onClose} />;
+      return <NoteEditorSheet book={book} page={page} onClose={onClose} />;
     case 'search':
       return <BookSearchSheet {...sheetProps} initialQuery={searchQuery} onSelectPage={selectSearchHit} />;
   }

@@ -158,9 +158,12 @@ describe('links', () => {
   });
 });
 
-it('keeps a new note on its page when a scroll ends behind the editor', async () => {
+it.each([
+  ['toolbar', ['Add note']],
+  ['sheet', ['Bookmarks', 'Add a note to page 37']],
+])('keeps a note from the %s on its page when a scroll ends behind the editor', async (_origin, buttonNames) => {
   await renderReader({ page: 37 });
-  await pressButton('Add note');
+  for (const buttonName of buttonNames) await pressButton(buttonName);
 
   fireEvent(getViewer(), 'pageChange', 38);
 
