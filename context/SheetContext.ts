@@ -1,7 +1,12 @@
 import { createContext } from 'react';
 
-/** Counts a sheet as open until the returned function is called. */
-export const SheetHostContext = createContext<(() => () => void) | null>(null);
+interface SheetHost {
+  topSheetId: string | undefined;
+  /** Counts a sheet as open until the returned function is called. */
+  registerSheet: (sheetId: string) => () => void;
+}
+
+export const SheetHostContext = createContext<SheetHost | null>(null);
 SheetHostContext.displayName = 'SheetHostContext';
 
 export interface SheetBaseProps {

@@ -13,16 +13,16 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastContent | null>(null);
   const dismissToast = useCallback(() => setToast(null), []);
 
-  const [openSheetCount, setOpenSheetCount] = useState(0);
-  const isSheetOpen = openSheetCount > 0;
-  const registerSheet = useCallback(() => {
-    setOpenSheetCount((count) => count + 1);
-    return () => setOpenSheetCount((count) => count - 1);
+  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
+  const isSheetOpen = openSheetIds.length > 0;
+  const registerSheet = useCallback((sheetId: string) => {
+    setOpenSheetIds((ids) => [...ids, sheetId]);
+    return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, []);
 
   return (
     <ToastContext value={setToast}>
-      <SheetHostContext value={registerSheet}>
+      <SheetHostContext value={{ topSheetId: openSheetIds.at(-1), registerSheet }}>
         {/* VoiceOver ignores the siblings of a modal sheet, so this view keeps the toast from being one. */}
         <View collapsable={false} style={styles.fill}>
           <PortalProvider>

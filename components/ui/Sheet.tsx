@@ -1,14 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { RADIUS, SHADOW, SPACING } from '@/constants/layout';
-import { SheetContext, SheetHostContext, type SheetBaseProps } from '@/context/SheetContext';
+import { SheetContext, type SheetBaseProps } from '@/context/SheetContext';
 import { ThemeContext } from '@/context/ThemeContext';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
-import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { useIsTopSheet } from '@/hooks/useIsTopSheet';
 import { useTheme } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
@@ -32,6 +32,7 @@ interface SheetProps extends SheetBaseProps {
 export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose, children }: SheetProps) {
   const { colors, themeName } = useTheme();
   const { insets } = useWindowLayout();
+  const isTopSheet = useIsTopSheet();
   const sheetRef = useRef<BottomSheet>(null);
   const snapIndex = useSharedValue(CLOSED_INDEX);
   const backdropStyle = useAnimatedStyle(() => ({
@@ -45,8 +46,6 @@ export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose
     else sheetRef.current?.forceClose();
   }
 
-  const registerSheet = useRequiredContext(SheetHostContext);
-  useEffect(() => registerSheet(), [registerSheet]);
   useAndroidBackButton(closeSheet);
 
   const surfaceStyle = {
@@ -60,7 +59,9 @@ export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose
       <View
         role="dialog"
         // `View` does not map `aria-modal` to this.
-        accessibilityViewIsModal
+        accessibilityViewIsModal={isTopSheet}
+        importantForAccessibility={isTopSheet ? 'auto' : 'no-hide-descendants'}
+        collapsable={false}
         aria-label={title}
         onAccessibilityEscape={closeSheet}
         style={StyleSheet.absoluteFill}
