@@ -24,16 +24,19 @@ const MIN_COVER_WIDTH = 104;
 const MAX_COVER_WIDTH = 300;
 /** Left out of the height that sizes the cover, so that Read stays on a short phone's first screen. */
 const RESERVED_HEIGHT = 180;
+/** In a narrower window, measured in dp of unscaled text, the facts take two rows and follow Read. */
+const MIN_FACT_ROW_WIDTH = 370;
 
 interface BookDetailsProps extends Pick<ScrollViewProps, 'onScroll'> {
   book: Book;
   isUnpublished: boolean;
 }
 
-/** The cover above the details on a phone, and beside them on a tablet. At large text, Read precedes the facts. */
+/** The cover above the details on a phone, and beside them on a tablet. */
 export function BookDetails({ book, isUnpublished, onScroll }: BookDetailsProps) {
   const { t } = useTranslation(['catalog', 'common']);
-  const { width, height, isWide, isStacked } = useWindowLayout();
+  const { width, height, isWide, fontScale } = useWindowLayout();
+  const isNarrow = width / fontScale < MIN_FACT_ROW_WIDTH;
   const coverWidth = clampNumber(
     Math.round((isWide ? width : height - RESERVED_HEIGHT) / 4),
     MIN_COVER_WIDTH,
@@ -50,13 +53,13 @@ export function BookDetails({ book, isUnpublished, onScroll }: BookDetailsProps)
       </View>
       <View style={[styles.details, isWide && styles.fill]}>
         <BookHeading book={book} />
-        {!isStacked && <BookFacts book={book} />}
+        {!isNarrow && <BookFacts book={book} rowCount={1} />}
         {isUnpublished && (
           <Notice icon={BookX} title={t('common:bookUnavailable')} message={t('detail.unpublishedDownloadMessage')} />
         )}
         {position && <ReadingProgress {...position} />}
         <BookActions book={book} />
-        {isStacked && <BookFacts book={book} />}
+        {isNarrow && <BookFacts book={book} rowCount={2} />}
         {book.isSearchable === false && (
           <Notice
             icon={SearchSlash}

@@ -5,17 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/layout';
 import { useLocale } from '@/hooks/useLocale';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Book } from '@/lib/catalog/book';
 
-/** In a narrower window, measured in dp of unscaled text, the four facts take two rows. */
-const MIN_SINGLE_ROW_WIDTH = 370;
-
-export function BookFacts({ book }: { book: Book }) {
+export function BookFacts({ book, rowCount }: { book: Book; rowCount: 1 | 2 }) {
   const { t } = useTranslation('catalog');
   const { formatter } = useLocale();
-  const { width, fontScale } = useWindowLayout();
-  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
   const facts = [
     { label: t('detail.language'), value: t(`languages.${book.language}`) },
     { label: t('detail.pages', { count: book.pageCount }), value: formatter.formatNumber(book.pageCount) },
@@ -26,7 +20,7 @@ export function BookFacts({ book }: { book: Book }) {
   return (
     <Card style={styles.card}>
       {facts.map(({ label, value }) => (
-        <View key={label} accessible style={[styles.fact, !isSingleRow && styles.halfRow]}>
+        <View key={label} accessible style={[styles.fact, rowCount === 2 && styles.halfRow]}>
           <AppText variant="bodyStrong" scale={0.95} align="center">
             {value}
           </AppText>
