@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { CatalogInfoRow } from '@/components/catalog/CatalogInfoRow';
+import { CatalogRefreshRow } from '@/components/catalog/CatalogRefreshRow';
 import { StorageSettings } from '@/components/downloads/StorageSettings';
 import { SyncSettings } from '@/components/sync/SyncSettings';
 import { CardList } from '@/components/ui/CardList';
 import { ListRow } from '@/components/ui/ListRow';
 
-import { AppVersion } from './AppVersion';
 import { ReadingSettings } from './ReadingSettings';
 import { SettingsPage, SettingsSection } from './SettingsPage';
+import { VersionFooter } from './VersionFooter';
 
 export function SettingsScreen() {
   const { t } = useTranslation(['settings', 'common']);
@@ -28,7 +28,7 @@ export function SettingsScreen() {
       </SettingsSection>
       <SettingsSection title={t('sections.about')}>
         <CardList>
-          <CatalogInfoRow />
+          <CatalogRefreshRow />
           <ListRow
             icon={ShieldCheck}
             title={t('legal.title')}
@@ -37,7 +37,7 @@ export function SettingsScreen() {
           />
         </CardList>
       </SettingsSection>
-      <AppVersion />
+      <VersionFooter />
     </SettingsPage>
   );
 }

@@ -14,18 +14,18 @@ beforeEach(async () => {
 
 afterEach(() => server.close());
 
-it('shows the version and the time of the last refresh in Settings', async () => {
+it('shows the time of the last refresh in Settings', async () => {
   await renderApp({ path: '/settings', serverUrl: server.url });
 
-  expect(await screen.findByRole('button', { name: 'Catalog version 4' })).toHaveTextContent(/Last refreshed: /);
+  expect(await screen.findByText(/^Last refreshed: .?Just now/)).toBeVisible();
 });
 
-it('refreshes the catalog when its row in Settings is pressed', async () => {
+it('shows the new catalog version after a refresh from Settings', async () => {
   await renderApp({ path: '/settings', serverUrl: server.url });
   await screen.findByText('Catalog version 4');
   server.publishBook({ id: 'psalmody' });
 
-  await pressButton('Catalog version 4');
+  await pressButton('Check for new books');
 
   expect(await screen.findByText('Catalog version 5')).toBeVisible();
 });

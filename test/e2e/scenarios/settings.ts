@@ -2,6 +2,7 @@ import type { Scenario } from './scenario';
 
 export const visitSettings: Scenario = async ({ device, page, t, inspectState }) => {
   await device.launchApp({ path: '/settings' });
+  await page.getByText(t('catalog:info.notLoaded')).waitFor({ state: 'hidden' });
   await inspectState('main');
 
   for (const settingName of ['language', 'readerTheme', 'scrollMode']) {

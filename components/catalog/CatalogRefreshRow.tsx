@@ -6,8 +6,8 @@ import { useCatalogInfo } from '@/hooks/catalog/useCatalogInfo';
 import { useManualCatalogRefresh } from '@/hooks/catalog/useCatalogRefresh';
 import { useLocale } from '@/hooks/useLocale';
 
-/** The catalog's version and last refresh. Pressing it refreshes the catalog. */
-export function CatalogInfoRow() {
+/** Refreshes the catalog, and shows the time of the last refresh. */
+export function CatalogRefreshRow() {
   const { t } = useTranslation('catalog');
   const { formatter } = useLocale();
   const { data: info } = useCatalogInfo();
@@ -19,9 +19,8 @@ export function CatalogInfoRow() {
   return (
     <ListRow
       icon={RefreshCw}
-      title={info ? t('info.version', { version: formatter.formatDigits(String(info.version)) }) : t('info.title')}
+      title={t('refresh.action')}
       subtitle={isRefreshing ? t('refresh.running') : refreshText}
-      accessibilityHint={t('refresh.action')}
       onPress={requestRefresh}
     />
   );

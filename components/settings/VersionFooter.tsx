@@ -5,13 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Mark } from '@/components/ui/Mark';
 import { SPACING } from '@/constants/layout';
+import { useCatalogInfo } from '@/hooks/catalog/useCatalogInfo';
 import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 
-export function AppVersion() {
-  const { t } = useTranslation('settings');
+export function VersionFooter() {
+  const { t } = useTranslation(['settings', 'catalog']);
   const { formatter } = useLocale();
   const { colors } = useTheme();
+  const { data: catalogInfo } = useCatalogInfo();
 
   return (
     <View style={styles.container}>
@@ -19,10 +21,15 @@ export function AppVersion() {
       <AppText variant="secondary" color="textSecondary" align="center">
         {t('appVersion', { version: formatter.formatDigits(Constants.expoConfig?.version ?? '') })}
       </AppText>
+      {catalogInfo && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('catalog:info.version', { version: formatter.formatDigits(String(catalogInfo.version)) })}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.sm },
+  container: { alignItems: 'center', gap: SPACING.xs, paddingTop: SPACING.sm },
 });
