@@ -24,7 +24,7 @@ export async function startAppServices(platform: PlatformServices): Promise<AppS
     indexing,
     sync,
     async stopServices() {
-      await Promise.all([downloads.stopService(), indexing.stopService(), sync.stop()]);
+      await Promise.all([downloads.stopService(), indexing.stopService(), sync.stopService()]);
     },
   };
 }

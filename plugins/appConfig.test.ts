@@ -37,7 +37,7 @@ it('declares every interface language and leaves mirroring to the app', () => {
   expect(getPluginOptions('expo-localization')).toEqual({ supportsRTL: false, supportedLocales: UI_LANGUAGES });
 });
 
-it("leaves out the router's developer page", () => {
+it("omits the router's developer page", () => {
   expect(getPluginOptions('expo-router')).toEqual({ sitemap: false });
 });
 

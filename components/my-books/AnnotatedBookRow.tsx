@@ -12,18 +12,18 @@ interface AnnotatedBookRowProps {
   onShare: () => void;
 }
 
-export function AnnotatedBookRow({ group: { book, isAvailable }, onShare }: AnnotatedBookRowProps) {
+export function AnnotatedBookRow({ group: { book, isPublished }, onShare }: AnnotatedBookRowProps) {
   const { t } = useTranslation(['annotations', 'common']);
   const shareLabel = t('export.shareBook', { title: book.title });
 
   return (
     <BookRow
       book={book}
-      onPress={isAvailable ? () => openBookDetail(book.id) : undefined}
+      onPress={isPublished ? () => openBookDetail(book.id) : undefined}
       trailing={<IconButton icon={Share2} variant="plain" color="textSecondary" label={shareLabel} onPress={onShare} />}
     >
-      <AppText variant="secondary" color={isAvailable ? 'textSecondary' : 'error'}>
-        {isAvailable ? book.author : t('common:bookUnavailable')}
+      <AppText variant="secondary" color={isPublished ? 'textSecondary' : 'error'}>
+        {isPublished ? book.author : t('common:bookUnavailable')}
       </AppText>
     </BookRow>
   );

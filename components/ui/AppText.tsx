@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { getTextDirection } from '@/lib/i18n/bidi';
 import { getParagraphScript, splitScriptRuns, type Script } from '@/lib/i18n/scripts';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** `start` and `end` follow the interface. `script` follows the text, for paragraphs such as notes and snippets. */
@@ -20,7 +20,7 @@ export interface AppTextProps extends TextProps {
 }
 
 /** Sets each run of `text` in the font of its script. A run in `inheritedScript` needs no element. */
-export function renderScriptRuns(text: string, variant: TextVariant, inheritedScript?: Script): ReactNode[] {
+function renderScriptRuns(text: string, variant: TextVariant, inheritedScript: Script): ReactNode[] {
   return splitScriptRuns(text).map((run, index) =>
     run.script === inheritedScript ? (
       run.text

@@ -26,5 +26,5 @@ it('never reports a newly annotated book as unpublished while its catalog entry 
   await waitFor(() => expect(result.current).toHaveLength(1));
 
   const renderedGroups = useRecordedGroups.mock.results.flatMap(({ value }) => value ?? []);
-  expect(renderedGroups.filter(({ isAvailable }) => !isAvailable)).toEqual([]);
+  expect(renderedGroups.filter(({ isPublished }) => !isPublished)).toEqual([]);
 });

@@ -19,11 +19,11 @@ it('shows the current title of a published book', () => {
     createBook({ id: 'first', title: 'Corrected' }),
   ]);
 
-  expect(groups).toMatchObject([{ book: { title: 'Corrected' }, isAvailable: true }]);
+  expect(groups).toMatchObject([{ book: { title: 'Corrected' }, isPublished: true }]);
 });
 
 it('keeps the recorded title of a book that left the catalog', () => {
   const groups = groupAnnotationsByBook([createNote('first')], annotatedBooks, []);
 
-  expect(groups).toMatchObject([{ book: { title: 'First title' }, isAvailable: false }]);
+  expect(groups).toMatchObject([{ book: { title: 'First title' }, isPublished: false }]);
 });

@@ -5,7 +5,7 @@ import type { Annotation } from './annotation';
 export interface AnnotationGroup {
   book: BookSummary;
   /** False once the book has left the catalog. */
-  isAvailable: boolean;
+  isPublished: boolean;
   annotations: Annotation[];
 }
 
@@ -20,8 +20,8 @@ export function groupAnnotationsByBook(
   publishedBooks: BookSummary[],
 ): AnnotationGroup[] {
   const groups = new Map<string, AnnotationGroup>();
-  for (const book of annotatedBooks) groups.set(book.id, { book, isAvailable: false, annotations: [] });
-  for (const book of publishedBooks) groups.set(book.id, { book, isAvailable: true, annotations: [] });
+  for (const book of annotatedBooks) groups.set(book.id, { book, isPublished: false, annotations: [] });
+  for (const book of publishedBooks) groups.set(book.id, { book, isPublished: true, annotations: [] });
   for (const annotation of annotations) groups.get(annotation.bookId)?.annotations.push(annotation);
 
   return [...groups.values()]

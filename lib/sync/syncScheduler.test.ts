@@ -79,7 +79,7 @@ it('leaves no timer when it stops', async () => {
   await setFavorite(services.userDatabase, 'first', true);
   scheduler.scheduleRetry(0);
 
-  scheduler.stop();
+  scheduler.stopScheduler();
 
   expect(jest.getTimerCount()).toBe(0);
 });

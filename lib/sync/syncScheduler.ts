@@ -18,7 +18,7 @@ interface SyncScheduler {
   /** Doubles the delay with each failure. If the server sent `retryAfterMs`, no trigger shortens the delay. */
   scheduleRetry(retryAfterMs: number): void;
   resetBackoff(): void;
-  stop(): void;
+  stopScheduler(): void;
 }
 
 /** Calls `requestSync` on return to the foreground, on reconnect, after an account change and after a local change. */
@@ -72,7 +72,7 @@ export function startSyncScheduler(services: SchedulerServices, requestSync: () 
       isRateLimited = false;
       clearTimeout(retryTimer);
     },
-    stop() {
+    stopScheduler() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       clearTimeout(changeTimer);
       clearTimeout(retryTimer);

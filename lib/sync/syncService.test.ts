@@ -31,7 +31,7 @@ beforeEach(async () => {
   await setFavorite(phone.userDatabase, 'agpeya', true);
 });
 
-afterEach(() => Promise.all(runningServices.map((sync) => sync.stop())));
+afterEach(() => Promise.all(runningServices.map((sync) => sync.stopService())));
 
 describe('while sync is off', () => {
   it('sends no request', async () => {
@@ -115,7 +115,7 @@ describe('while sync is on', () => {
   });
 
   it('pushes at launch a change made before the app was killed', async () => {
-    await phone.sync.stop();
+    await phone.sync.stopService();
     await setFavorite(phone.userDatabase, 'synaxarium', true);
 
     const { sync } = await launchDevice(phone);

@@ -35,7 +35,7 @@ export interface SyncService {
   /** Deletes the server's copy and turns sync off. */
   eraseSyncedData(): Promise<SyncStatus>;
   getLinkCode(): Promise<string>;
-  stop(): Promise<void>;
+  stopService(): Promise<void>;
 }
 
 export function startSyncService(services: CoreServices): SyncService {
@@ -125,9 +125,9 @@ export function startSyncService(services: CoreServices): SyncService {
         await endEnrollmentAfterErase(services);
       }),
     getLinkCode: async () => formatLinkCode(await requireEnrolledKey(services)),
-    async stop() {
+    async stopService() {
       isStopped = true;
-      scheduler.stop();
+      scheduler.stopScheduler();
       syncController.abort();
       await mutex.waitForUnlock();
     },

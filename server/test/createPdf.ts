@@ -5,7 +5,7 @@ import PDFDocument from 'pdfkit';
 /** A page's Latin text, or a function that draws the page. */
 export type TestPage = string | ((document: PDFKit.PDFDocument) => unknown);
 
-export interface TestPdfOptions {
+interface TestPdfOptions {
   pages?: TestPage[];
   /** Width and height in points. */
   pageSize?: [number, number];

@@ -120,7 +120,7 @@ describe('Settings', () => {
     expect(screen.getByRole('button', { name: 'Delete synced data' })).toBeVisible();
   });
 
-  it('says when the synced data could not be deleted', async () => {
+  it('reports that the synced data could not be deleted', async () => {
     await renderSyncedSettings();
     server.handleSyncRequest.mockRejectedValueOnce(new TypeError('Connection refused'));
 

@@ -2,7 +2,7 @@ import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 
 import { runtime } from './pdfium';
 
-export interface FileAccess {
+interface FileAccess {
   /** Address of the FPDF_FILEACCESS struct. */
   pointer: number;
   close: () => void;

@@ -13,7 +13,7 @@ const MIN_ACCEPTABLE_ACCURACY = 0.98;
 /** Below this, a word that OCR cannot confirm is more likely wrong than right. */
 const MIN_CORRECTABLE_ACCURACY = 0.5;
 
-export interface OcrContext {
+interface OcrContext {
   engine: OcrEngine;
   language: BookLanguage;
   /** The fraction of the book's Arabic words that its text layer has right. */

@@ -12,7 +12,7 @@ it('keeps a page of real Arabic', () => {
   expect(selectTexts(ARABIC_PAGE)).toEqual(ARABIC_PAGE);
 });
 
-it('leaves out a page of Arabic that has none of the common words, and keeps its other lines', () => {
+it('omits a page of Arabic that has none of the common words, and keeps its other lines', () => {
   expect(selectTexts(['John 1', ...ARABIC_PAGE.map(reverseText)])).toEqual(['John 1']);
 });
 
@@ -20,6 +20,6 @@ it.each(['بطرس يعقوب يوحنا', 'été', 'Il a été créé à côté
   expect(selectTexts([text])).toEqual([text]);
 });
 
-it.each(['ÇáßÊÇÈ ÇáãÞÏÓ', '\ufffd\ufffd\ufffda\ufffd\ufffd'])('leaves out the garbled line %s', (text) => {
+it.each(['ÇáßÊÇÈ ÇáãÞÏÓ', '\ufffd\ufffd\ufffda\ufffd\ufffd'])('omits the garbled line %s', (text) => {
   expect(selectTexts([text])).toEqual([]);
 });

@@ -8,11 +8,11 @@ function createOcrLine(line: string, confidence: number) {
 it.each([
   ['a doubtful line', createOcrLine('wvnm', 0.2)],
   ['a line of specks', createOcrLine('| a ~', 0.9)],
-])('leaves out %s', (_name, noise) => {
+])('omits %s', (_name, noise) => {
   expect(joinOcrLines([createOcrLine('Lord have mercy', 0.9), noise])).toBe('Lord have mercy');
 });
 
-it('leaves out a confident line on a page that is mostly noise', () => {
+it('omits a confident line on a page that is mostly noise', () => {
   expect(joinOcrLines([createOcrLine('oll', 0.9), createOcrLine('wvnm iiil nnrn', 0.2)])).toBe('');
 });
 
