@@ -44,6 +44,8 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** Text in bars and headers scales only this far, so that large text leaves room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.25;
+/** Beyond this, a heading's word such as "Incarnation" no longer fits on one line at 320 dp. */
+export const MAX_HEADING_FONT_SCALE = 1.5;
 /** A screen title is large already; beyond this, a German one breaks inside a word at 320 dp. */
 export const MAX_SCREEN_TITLE_FONT_SCALE = 1.1;
 

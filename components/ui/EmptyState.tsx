@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
+import { MAX_HEADING_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -19,17 +21,27 @@ interface EmptyStateProps {
 
 /** An empty, offline or error state. It fills and centers in its parent, which should scroll. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  const { isStacked } = useWindowLayout();
   const tintStyle = { backgroundColor: useTheme().colors.accentContainer };
 
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>
-        <View style={[StyleSheet.absoluteFill, styles.halo, tintStyle]} />
-        <View style={[styles.disc, tintStyle]}>
-          <Icon icon={icon} size={36} color="accent" />
+      {/* At large text, the illustration would push the buttons off the screen. */}
+      {!isStacked && (
+        <View style={styles.illustration}>
+          <View style={[StyleSheet.absoluteFill, styles.halo, tintStyle]} />
+          <View style={[styles.disc, tintStyle]}>
+            <Icon icon={icon} size={36} color="accent" />
+          </View>
         </View>
-      </View>
-      <AppText role="heading" variant="sectionTitle" align="center" style={styles.text}>
+      )}
+      <AppText
+        role="heading"
+        variant="sectionTitle"
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+        align="center"
+        style={styles.text}
+      >
         {title}
       </AppText>
       {message !== undefined && (

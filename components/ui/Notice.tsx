@@ -25,13 +25,13 @@ interface NoticeProps {
 /** A tinted inline banner. */
 export function Notice({ title, message, icon, action, children }: NoticeProps) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowLayout();
+  const { fontScale, isStacked } = useWindowLayout();
 
   return (
     <View style={[styles.notice, { backgroundColor: colors.accentContainer }]}>
       <View style={styles.row}>
         <View style={[styles.content, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          {icon && <Icon icon={icon} color="accent" />}
+          {icon && !isStacked && <Icon icon={icon} color="accent" />}
           <View style={styles.text}>
             <AppText variant="secondaryStrong" color="accent">
               {title}

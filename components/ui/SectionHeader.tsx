@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { MAX_HEADING_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 
@@ -14,7 +15,12 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="sectionTitle" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="sectionTitle"
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {action}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -25,7 +26,12 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
             style={styles.touchTarget}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.accentContainer }]}>
-              <AppText variant="secondaryStrong" color={isSelected ? 'accent' : 'textSecondary'} align="center">
+              <AppText
+                variant="secondaryStrong"
+                color={isSelected ? 'accent' : 'textSecondary'}
+                align="center"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {option.label}
               </AppText>
             </View>

@@ -26,7 +26,12 @@ export function SheetHeader() {
             {title}
           </AppText>
           {subtitle !== undefined && (
-            <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           )}

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { MAX_HEADING_FONT_SCALE } from '@/constants/typography';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Book } from '@/lib/catalog/book';
 import { translateCategory } from '@/lib/catalog/categories';
@@ -16,8 +17,6 @@ import { openLibrary } from '../openLibrary';
 const LONG_TITLE_LENGTH = 56;
 const LONG_TITLE_SCALE = 0.76;
 const WIDE_TITLE_SCALE = 1.35;
-/** Beyond this, a word such as "Incarnation" no longer fits on one line at 320 dp. */
-const MAX_TITLE_FONT_SCALE = 1.5;
 
 /** The title, between a category and an author that each open the Library with that filter. */
 export function BookHeading({ book: { title, author, category } }: { book: Book }) {
@@ -43,7 +42,7 @@ export function BookHeading({ book: { title, author, category } }: { book: Book 
         variant="bookTitleLarge"
         align={align}
         scale={titleScale}
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         style={styles.title}
       >
         {title}
