@@ -1,7 +1,7 @@
 import type { SqlConnection, SqlReader } from '@/lib/database/sqlConnection';
 
 /** How far this device has synced. It is stored beside the records, so that a backup restores both together. */
-export interface SyncCheckpoint {
+interface SyncCheckpoint {
   keyId: string | null;
   cursor: string | null;
   lastSyncedAt: number | null;

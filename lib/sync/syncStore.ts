@@ -31,7 +31,7 @@ export const REFUSAL_CODES = [
   'namespace-full',
   'rate-limited',
 ] as const;
-export type RefusalCode = (typeof REFUSAL_CODES)[number];
+type RefusalCode = (typeof REFUSAL_CODES)[number];
 
 /** A refusal that sync handles by its `code`. */
 export class SyncRefusalError extends Error {
