@@ -16,7 +16,7 @@ import { createNetworkStore } from './network';
 import { getRandomBytes } from './randomBytes';
 import { createReaderPlatform } from './readerPlatform';
 import { getServerUrl } from './serverUrl';
-import { sharing } from './sharing';
+import { createSharing } from './sharing';
 
 export function createNativePlatform(): PlatformServices {
   return {
@@ -33,7 +33,7 @@ export function createNativePlatform(): PlatformServices {
     cloudAccount: createCloudAccount(),
     clipboard,
     fileStore: createFileStore(),
-    sharing,
+    sharing: createSharing(),
     backgroundTask: createBackgroundTask(),
     ...createReaderPlatform(),
     DirectionView,

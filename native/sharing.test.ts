@@ -1,14 +1,15 @@
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 
 import { shareAsync } from 'expo-sharing';
 
 import { CONTAINER_DIRECTORY, File, Paths } from '@/test/fakes/expoFileSystem';
 
-import { sharing } from './sharing';
+import { createSharing } from './sharing';
 
 jest.mock('expo-file-system', () => jest.requireActual('@/test/fakes/expoFileSystem'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+const sharing = createSharing();
 const storedPdf = new File(CONTAINER_DIRECTORY, 'stored.pdf');
 
 function getSharedFile() {
@@ -39,4 +40,12 @@ it('keeps only the latest copy', async () => {
   await sharing.sharePdf('Second', storedPdf.uri);
 
   expect(readdirSync(`${Paths.cache}/shared`)).toEqual(['Second.pdf']);
+});
+
+it('deletes the last copy at the next launch', async () => {
+  await sharing.sharePdf('First', storedPdf.uri);
+
+  createSharing();
+
+  expect(existsSync(`${Paths.cache}/shared`)).toBe(false);
 });
