@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** Below this width, in dp of unscaled text, the action wraps onto its own line. */
-const MIN_TEXT_WIDTH = 130;
+const MIN_TEXT_WIDTH = 150;
 
 interface NoticeProps {
   title: string;

@@ -1,8 +1,8 @@
 import { Buffer } from 'node:buffer';
 import { createHash } from 'node:crypto';
 
-import { sumBytes } from '@/lib/downloads/bookFile';
 import type { FileStore } from '@/lib/downloads/fileStore';
+import { sumBytes } from '@/lib/sumBytes';
 import { BYTES_PER_GIGABYTE } from '@/lib/units';
 
 interface MemoryFileStore extends FileStore {

@@ -1,7 +1,7 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import { sumBytes } from '@/lib/downloads/bookFile';
 import type { FileStore } from '@/lib/downloads/fileStore';
+import { sumBytes } from '@/lib/sumBytes';
 import { BYTES_PER_MEGABYTE } from '@/lib/units';
 
 import { deviceStore } from './deviceStore';

@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 
 import { useNetworkState } from '@/hooks/useNetworkState';
 import { useServices } from '@/hooks/useServices';
-import type { BookSummary } from '@/lib/catalog/book';
-import { hasSamePdf } from '@/lib/downloads/bookFile';
+import { hasSamePdf, type BookSummary } from '@/lib/catalog/book';
 
 import { useIndexingStatus } from './useIndexingStatus';
 

@@ -9,3 +9,11 @@ export type BookSummary = Pick<Book, 'id' | 'title' | 'author'> & Partial<Book>;
 export function getPageDirection(book: BookSummary): Direction {
   return book.pageDirection ?? (book.language === 'ar' ? 'rtl' : 'ltr');
 }
+
+type PdfIdentity = Pick<Book, 'id' | 'version' | 'sha256'>;
+
+/** Hashes decide where both are known: a restored catalog can reuse a version, and a reverted PDF gets a new one. */
+export function hasSamePdf(first: PdfIdentity, second: PdfIdentity): boolean {
+  if (first.id !== second.id) return false;
+  return first.sha256 && second.sha256 ? first.sha256 === second.sha256 : first.version === second.version;
+}

@@ -1,10 +1,11 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { CoreServices } from '@/lib/coreServices';
+import { sumBytes } from '@/lib/sumBytes';
 import { MILLISECONDS_PER_MINUTE, MILLISECONDS_PER_SECOND } from '@/lib/units';
 
 import type { ProgressNotification } from './backgroundTask';
-import { isQueuedDownload, sumBytes } from './bookFile';
+import { isQueuedDownload } from './bookFile';
 import { getDownloadPhase, type DownloadPhase } from './downloadPhase';
 import type { DownloadService } from './downloadService';
 import type { QueueState } from './queue/queueTypes';

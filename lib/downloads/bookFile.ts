@@ -1,4 +1,4 @@
-import type { Book } from '@/lib/catalog/book';
+import { hasSamePdf, type Book } from '@/lib/catalog/book';
 
 import type { TransferErrorCode } from './transfer/transferError';
 
@@ -81,18 +81,6 @@ export function getRemainingBytes(file: BookFile): number {
 
 export function getUsedBytes(file: BookFile): number {
   return file.storedBytes + file.imageBytes;
-}
-
-export function sumBytes<Item>(items: Item[], getByteCount: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getByteCount(item), 0);
-}
-
-type PdfIdentity = Pick<Book, 'id' | 'version' | 'sha256'>;
-
-/** Hashes decide where both are known: a restored catalog can reuse a version, and a reverted PDF gets a new one. */
-export function hasSamePdf(first: PdfIdentity, second: PdfIdentity): boolean {
-  if (first.id !== second.id) return false;
-  return first.sha256 && second.sha256 ? first.sha256 === second.sha256 : first.version === second.version;
 }
 
 export function findFileByPdf(files: BookFile[], book: Book): BookFile | undefined {

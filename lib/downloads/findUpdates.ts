@@ -1,6 +1,6 @@
-import type { Book } from '@/lib/catalog/book';
+import { hasSamePdf, type Book } from '@/lib/catalog/book';
 
-import { hasSamePdf, isInstalled, type BookFile } from './bookFile';
+import { isInstalled, type BookFile } from './bookFile';
 
 /** Returns those of `publishedBooks` that are installed in another version and have no update in the queue. */
 export function findUpdates(files: BookFile[], publishedBooks: Book[]): Book[] {

@@ -1,7 +1,8 @@
 import type { Book } from '@/lib/catalog/book';
+import { sumBytes } from '@/lib/sumBytes';
 import { BYTES_PER_MEGABYTE } from '@/lib/units';
 
-import { findFileByPdf, getRemainingBytes, getUsedBytes, isPendingDownload, sumBytes, type BookFile } from './bookFile';
+import { findFileByPdf, getRemainingBytes, getUsedBytes, isPendingDownload, type BookFile } from './bookFile';
 
 /** Free space that must remain for the databases and for other apps. */
 export const STORAGE_MARGIN_BYTES = 50 * BYTES_PER_MEGABYTE;

@@ -1,8 +1,7 @@
 import { listFavoriteBookIds } from '@/lib/annotations/favoriteRepository';
-import type { Book } from '@/lib/catalog/book';
+import { hasSamePdf, type Book } from '@/lib/catalog/book';
 import { listBooks } from '@/lib/catalog/catalogRepository';
 import type { CoreServices } from '@/lib/coreServices';
-import { hasSamePdf } from '@/lib/downloads/bookFile';
 import { listInstalledBooks } from '@/lib/downloads/installedBookRepository';
 import { listReadingStates } from '@/lib/reading/readingStateRepository';
 

@@ -1,8 +1,8 @@
 import type { Book } from '@/lib/catalog/book';
-import { sumBytes } from '@/lib/downloads/bookFile';
 import { STORAGE_MARGIN_BYTES } from '@/lib/downloads/storageRules';
 import type { NetworkState } from '@/lib/platform/deviceState';
 import type { Settings } from '@/lib/settings/settings';
+import { sumBytes } from '@/lib/sumBytes';
 import { BYTES_PER_MEGABYTE } from '@/lib/units';
 
 import type { IndexTarget } from './indexTargets';

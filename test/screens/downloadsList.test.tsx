@@ -23,7 +23,7 @@ async function queuePausedBooks(count: number) {
   return books;
 }
 
-it('says what to do when there are no downloads', async () => {
+it('shows the empty state when there are no downloads', async () => {
   await renderScreen(DOWNLOADS_PATH);
 
   expect(await screen.findByRole('heading', { name: 'No downloads yet' })).toBeVisible();

@@ -105,7 +105,7 @@ it('opens the download of an unpublished book', async () => {
   expect(await findViewer()).toBeVisible();
 });
 
-it('says that an unknown book is no longer available', async () => {
+it('shows that an unknown book is no longer available', async () => {
   await renderScreen('/reader/unknown');
 
   expect(await screen.findByRole('heading', { name: 'Book no longer available' })).toBeVisible();

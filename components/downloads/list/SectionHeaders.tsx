@@ -9,7 +9,8 @@ import { SPACING } from '@/constants/layout';
 import { useQueueCommand, useQueueSelector } from '@/hooks/downloads/useQueue';
 import { useLocale } from '@/hooks/useLocale';
 import type { Book } from '@/lib/catalog/book';
-import { isQueuedDownload, sumBytes } from '@/lib/downloads/bookFile';
+import { isQueuedDownload } from '@/lib/downloads/bookFile';
+import { sumBytes } from '@/lib/sumBytes';
 
 import { DownloadButton } from '../DownloadButton';
 

@@ -1,6 +1,6 @@
-import type { Book } from '@/lib/catalog/book';
+import { hasSamePdf, type Book } from '@/lib/catalog/book';
 
-import { createBookFile, findOpenFile, hasSamePdf, type BookFile } from '../bookFile';
+import { createBookFile, findOpenFile, type BookFile } from '../bookFile';
 import { appendFile, REQUEUED, updateFile } from './fileList';
 import type { QueueState } from './queueTypes';
 

@@ -1,6 +1,6 @@
-import type { Book } from '@/lib/catalog/book';
+import { hasSamePdf, type Book } from '@/lib/catalog/book';
 
-import { createBookFile, findInstalledFile, findOpenFile, hasSamePdf, type BookFile } from '../bookFile';
+import { createBookFile, findInstalledFile, findOpenFile, type BookFile } from '../bookFile';
 import { updateFile } from './fileList';
 
 /** Returns an empty file for `book` that takes over the role of `file`. */
