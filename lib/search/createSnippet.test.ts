@@ -1,3 +1,5 @@
+import { getTextDirection } from '@/lib/i18n/bidi';
+
 import { createSnippet } from './createSnippet';
 
 it('keeps a short page whole, on one line', () => {
@@ -24,4 +26,15 @@ it('bounds the context of a text without spaces', () => {
 
 it('removes a bidi override that would reverse the rest of the snippet', () => {
   expect(createSnippet('\u202Ethe good shepherd', 'good').before).toBe('the ');
+});
+
+it.each([
+  ['Our Father أبانا الذي', 'ابانا', 'rtl'],
+  ['أبانا الذي Our Father', 'father', 'ltr'],
+])('gives "%s" the direction of the match "%s"', (pageText, query, expectedDirection) => {
+  expect(getTextDirection(createSnippet(pageText, query).before)).toBe(expectedDirection);
+});
+
+it('shortens the dot leader of a table of contents', () => {
+  expect(createSnippet(`Psalm 118${'.'.repeat(80)}42`, 'psalm').after).toBe(' 118… 42');
 });

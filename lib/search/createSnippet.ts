@@ -1,3 +1,5 @@
+import { forceTextDirection, getTextDirection } from '@/lib/i18n/bidi';
+
 import { findMatch } from './findMatch';
 
 /** An excerpt of a page, on one line, split at the edges of the match. */
@@ -18,9 +20,11 @@ const MAX_CONTEXT_LENGTH = 140;
 const BIDI_SCOPE_PATTERN = /[\u202A-\u202E\u2066-\u2069]/g;
 
 const ELLIPSIS = '…';
+/** The row of dots between a title and its page number in a table of contents. */
+const DOT_LEADER_PATTERN = /(?:[.…] ?){4,}/g;
 
 function flattenText(text: string): string {
-  return text.replace(BIDI_SCOPE_PATTERN, '').replace(/\s+/g, ' ');
+  return text.replace(BIDI_SCOPE_PATTERN, '').replace(/\s+/g, ' ').replace(DOT_LEADER_PATTERN, `${ELLIPSIS} `);
 }
 
 function getLeadingContext(text: string): string {
@@ -38,9 +42,13 @@ function getTrailingContext(text: string): string {
 /** Returns the excerpt around the first match of `query`, or the start of `pageText` if there is none. */
 export function createSnippet(pageText: string, query: string): Snippet {
   const { start, end } = findMatch(pageText, query) ?? { start: 0, end: 0 };
+  const before = getLeadingContext(pageText.slice(0, start));
+  const match = flattenText(pageText.slice(start, end));
+  // On a bilingual page, the match decides the direction of the excerpt.
+  const direction = getTextDirection(match);
   return {
-    before: getLeadingContext(pageText.slice(0, start)),
-    match: flattenText(pageText.slice(start, end)),
+    before: direction ? forceTextDirection(before, direction) : before,
+    match,
     after: getTrailingContext(pageText.slice(end)),
   };
 }
