@@ -22,11 +22,11 @@ interface SaveProgressOptions {
 
 /**
  * Records that `book` was opened, and saves `page` shortly after it changes, or at once on exit and in the background.
- * The first `page` is not saved, so neither an idle Reader nor opening a search hit overwrites progress.
+ * The first `page` is saved only for an unread book, so neither an idle Reader nor a search hit overwrites progress.
  */
 export function useSaveProgress({ book, page, resumePage, onPageSynced }: SaveProgressOptions): void {
   const { userDatabase, lifecycle, logger } = useServices();
-  const previousPageRef = useRef(page);
+  const previousPageRef = useRef(resumePage === 1 ? resumePage : page);
   const storedPageRef = useRef(resumePage);
 
   const { mutate: recordOpened } = useMutation({ mutationFn: () => recordBookOpened(userDatabase, book) });

@@ -49,7 +49,15 @@ it.each([
   expect(getViewer()).toHaveProp('page', expectedPage);
 });
 
-describe('a book opened at a search hit or note', () => {
+it('resumes an unread book at the search hit that opened it', async () => {
+  await renderReader({ page: 88 });
+
+  await reopenReader();
+
+  expect(getViewer()).toHaveProp('page', 88);
+});
+
+describe('a book in progress that is opened at a search hit or note', () => {
   beforeEach(async () => {
     await renderReader();
     fireEvent(getViewer(), 'pageChange', 2);
