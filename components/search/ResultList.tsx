@@ -7,6 +7,7 @@ import { CardListItem } from '@/components/ui/CardList';
 import { SPACING } from '@/constants/layout';
 import { useSaveRecentSearches } from '@/hooks/search/useRecentSearches';
 import { useListContentStyle } from '@/hooks/useContentStyle';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { BookSummary } from '@/lib/catalog/book';
 import { listResultRows, type ResultRow } from '@/lib/search/resultRows';
 import type { LibrarySearchResult } from '@/lib/search/searchLibrary';
@@ -20,7 +21,7 @@ const WINDOW_SIZE = 7;
 
 interface ResultListProps {
   result: LibrarySearchResult;
-  /** Shown above the hits, and scrolls with them. */
+  /** Precedes the hits, or follows them at large text, where it would fill the screen. */
   notice: ReactNode;
   /** Called when the reader scrolls the list or presses a row. */
   onInteract: () => void;
@@ -29,6 +30,7 @@ interface ResultListProps {
 /** The hits of one query, as a card for each book. */
 export function ResultList({ result, notice, onInteract }: ResultListProps) {
   const contentStyle = useListContentStyle();
+  const { isStacked } = useWindowLayout();
   const saveRecentSearches = useSaveRecentSearches();
   const [expandedBookIds, setExpandedBookIds] = useState<string[]>([]);
   const [sheetBook, setSheetBook] = useState<BookSummary | null>(null);
@@ -60,12 +62,13 @@ export function ResultList({ result, notice, onInteract }: ResultListProps) {
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <View style={styles.header}>
-            {notice}
+            {!isStacked && notice}
             <ResultSummary result={result} />
           </View>
         }
+        ListFooterComponent={isStacked ? <View style={styles.spaced}>{notice}</View> : null}
         renderItem={({ item: row }) => (
-          <View style={row.index === 0 && styles.firstRow}>
+          <View style={row.index === 0 && styles.spaced}>
             <CardListItem index={row.index} itemCount={row.rowCount}>
               <ResultRowContent row={row} query={result.query} onPress={() => selectRow(row)} />
             </CardListItem>
@@ -86,5 +89,5 @@ export function ResultList({ result, notice, onInteract }: ResultListProps) {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
-  firstRow: { paddingTop: SPACING.md },
+  spaced: { paddingTop: SPACING.md },
 });
