@@ -7,12 +7,15 @@ import { useLocale } from './useLocale';
 
 /** Below this width, measured in dp of unscaled text, controls that share a row are stacked. */
 const STACKED_LAYOUT_MAX_WIDTH = 280;
+/** A phone in landscape is below this height. */
+const SHORT_LAYOUT_MAX_HEIGHT = 480;
 
 interface WindowLayout {
   width: number;
   height: number;
   fontScale: number;
   isWide: boolean;
+  isShort: boolean;
   /** True when large text leaves too little room for controls side by side. */
   isStacked: boolean;
   /** Horizontal padding of a screen's content. */
@@ -32,6 +35,7 @@ export function useWindowLayout(): WindowLayout {
     height,
     fontScale,
     isWide,
+    isShort: height < SHORT_LAYOUT_MAX_HEIGHT,
     isStacked: width / fontScale < STACKED_LAYOUT_MAX_WIDTH,
     gutter: isWide ? 2 * SPACING.lg : SPACING.lg,
     insets: { top, bottom, start, end },

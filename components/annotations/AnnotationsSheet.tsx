@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetList } from '@/components/ui/SheetList';
 import { useAnnotations } from '@/hooks/annotations/useAnnotations';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { BookSummary } from '@/lib/catalog/book';
 
 import { AnnotationRow } from './AnnotationRow';
@@ -26,9 +27,11 @@ interface AnnotationsSheetProps {
 
 export function AnnotationsSheet({ book, currentPage, onSelectPage, onClose }: AnnotationsSheetProps) {
   const { t } = useTranslation('annotations');
+  const { isShort } = useWindowLayout();
   const [kindFilter, setKindFilter] = useState<(typeof KIND_FILTERS)[number]>('all');
   const [isAddingNote, setIsAddingNote] = useState(false);
   const annotations = useAnnotations(book.id)?.filter(({ kind }) => kindFilter === 'all' || kind === kindFilter);
+  const filterOptions = KIND_FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }));
 
   function selectPage(page: number) {
     onClose();
@@ -37,12 +40,8 @@ export function AnnotationsSheet({ book, currentPage, onSelectPage, onClose }: A
 
   return (
     <Sheet isTall title={t('title')} subtitle={book.title} onClose={onClose}>
-      <SegmentedControl
-        options={KIND_FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
-        value={kindFilter}
-        onChange={setKindFilter}
-      />
       <SheetList
+        header={<SegmentedControl options={filterOptions} value={kindFilter} onChange={setKindFilter} />}
         items={annotations ?? []}
         getItemKey={(annotation) => annotation.id}
         renderItem={(annotation) => <AnnotationRow book={book} annotation={annotation} onSelectPage={selectPage} />}
@@ -52,11 +51,14 @@ export function AnnotationsSheet({ book, currentPage, onSelectPage, onClose }: A
       />
       {currentPage !== undefined && (
         <>
-          <Button
-            icon={Plus}
-            label={t('note.addToPage', { page: currentPage })}
-            onPress={() => setIsAddingNote(true)}
-          />
+          {/* In a short window the list needs the room, and the top toolbar has the same action. */}
+          {!isShort && (
+            <Button
+              icon={Plus}
+              label={t('note.addToPage', { page: currentPage })}
+              onPress={() => setIsAddingNote(true)}
+            />
+          )}
           {isAddingNote && <NoteEditorSheet book={book} page={currentPage} onClose={() => setIsAddingNote(false)} />}
         </>
       )}

@@ -14,8 +14,8 @@ import { ChapterRow } from './ChapterRow';
 /** Fits two lines of Arabic. Rows of one height let a long list open at the current chapter. */
 const ROW_HEIGHT = 58;
 const DIVIDER_HEIGHT = 1;
-/** Rows that show above the current chapter when a long list opens. */
-const LEADING_ROW_COUNT = 2;
+/** The share of the window's height that shows earlier chapters when a long list opens. */
+const LEADING_HEIGHT_FRACTION = 0.2;
 
 interface ContentsSheetProps {
   book: Book;
@@ -44,6 +44,7 @@ export function ContentsSheet({ book, chapters, currentPage, onSelectPage, onClo
   const rowHeight = Math.ceil(ROW_HEIGHT * fontScale);
   const itemHeight = rowHeight + DIVIDER_HEIGHT;
   const isLong = chapters.length * itemHeight > height;
+  const leadingRowCount = Math.floor((height * LEADING_HEIGHT_FRACTION) / itemHeight);
 
   const renderChapter = (chapter: Chapter) => (
     <ChapterRow
@@ -63,7 +64,7 @@ export function ContentsSheet({ book, chapters, currentPage, onSelectPage, onClo
             items={chapters}
             getItemKey={(chapter) => chapter.id}
             getItemLayout={(_chapters, index) => ({ index, length: itemHeight, offset: index * itemHeight })}
-            initialScrollIndex={Math.max(0, currentIndex - LEADING_ROW_COUNT)}
+            initialScrollIndex={Math.max(0, currentIndex - leadingRowCount)}
             renderItem={renderChapter}
           />
         </MeasuredArea>

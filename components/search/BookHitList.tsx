@@ -65,17 +65,19 @@ export const BookHitList = memo(function BookHitList({ book, query, onSelectQuer
     return <QueryState query={query} result={result} onSelectQuery={onSelectQuery} />;
   }
 
+  function renderHeader() {
+    if (indexState === 'indexing') return <Notice title={t('inBook.indexing')} />;
+    return result && hits.length > 0 ? <ResultSummary result={result} /> : undefined;
+  }
+
   return (
-    <>
-      {indexState === 'indexing' && <Notice title={t('inBook.indexing')} />}
-      {result && hits.length > 0 && <ResultSummary result={result} />}
-      <SheetList
-        key={resultQuery}
-        items={hits}
-        getItemKey={(hit) => String(hit.page)}
-        renderItem={(hit) => <HitRow hit={hit} query={resultQuery} onPress={() => selectPage(hit.page)} />}
-        emptyState={<View>{renderState()}</View>}
-      />
-    </>
+    <SheetList
+      key={resultQuery}
+      items={hits}
+      getItemKey={(hit) => String(hit.page)}
+      renderItem={(hit) => <HitRow hit={hit} query={resultQuery} onPress={() => selectPage(hit.page)} />}
+      header={renderHeader()}
+      emptyState={<View>{renderState()}</View>}
+    />
   );
 });

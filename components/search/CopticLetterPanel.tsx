@@ -44,13 +44,15 @@ interface CopticLetterPanelProps {
   onDelete: () => void;
 }
 
-/** A grid of Coptic letters. While the system keyboard is open it is one scrolling row, which fits above it. */
+/** A grid of Coptic letters. Above the system keyboard, or in a short window, it is one scrolling row. */
 export function CopticLetterPanel({ onInsert, onDelete }: CopticLetterPanelProps) {
   const { t } = useTranslation('search');
   const { DirectionView } = useServices();
   const { colors } = useTheme();
-  const columnCount = useWindowLayout().isWide ? TABLET_COLUMN_COUNT : PHONE_COLUMN_COUNT;
-  const isSingleRow = useIsKeyboardVisible();
+  const { isWide, isShort } = useWindowLayout();
+  const columnCount = isWide ? TABLET_COLUMN_COUNT : PHONE_COLUMN_COUNT;
+  const isSingleRow = useIsKeyboardVisible() || isShort;
+  const gridStyle = [styles.grid, { minWidth: columnCount * MIN_TOUCH_SIZE + 2 * KEY_INSET }];
   // The columns total just under 100%, so that rounding cannot wrap the last key of a row.
   const keyStyle = !isSingleRow && ({ width: `${99.9 / columnCount}%` } as const);
 
@@ -65,7 +67,7 @@ export function CopticLetterPanel({ onInsert, onDelete }: CopticLetterPanelProps
   return (
     <DirectionView
       direction="ltr"
-      style={[styles.panel, !isSingleRow && styles.grid, { backgroundColor: colors.surfaceVariant }]}
+      style={[styles.panel, !isSingleRow && gridStyle, { backgroundColor: colors.surfaceVariant }]}
     >
       {isSingleRow ? (
         <ScrollView horizontal keyboardShouldPersistTaps="always">
@@ -86,12 +88,7 @@ export function CopticLetterPanel({ onInsert, onDelete }: CopticLetterPanelProps
 
 const styles = StyleSheet.create({
   panel: { flexDirection: 'row', padding: KEY_INSET, borderRadius: RADIUS.card },
-  grid: {
-    flexWrap: 'wrap',
-    alignSelf: 'center',
-    width: '100%',
-    minWidth: PHONE_COLUMN_COUNT * MIN_TOUCH_SIZE + 2 * KEY_INSET,
-  },
+  grid: { flexWrap: 'wrap', alignSelf: 'center', width: '100%' },
   key: { minWidth: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: KEY_INSET },
   spaceKey: { flexGrow: 1 },
   keyFace: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.tile },

@@ -21,13 +21,13 @@ interface EmptyStateProps {
 
 /** An empty, offline or error state. It fills and centers in its parent, which should scroll. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
-  const { isStacked } = useWindowLayout();
+  const { isStacked, isShort } = useWindowLayout();
   const tintStyle = { backgroundColor: useTheme().colors.accentContainer };
 
   return (
     <View style={styles.container}>
-      {/* At large text, the illustration would push the buttons off the screen. */}
-      {!isStacked && (
+      {/* With little room, the illustration would push the text and buttons off the screen. */}
+      {!isStacked && !isShort && (
         <View style={styles.illustration}>
           <View style={[StyleSheet.absoluteFill, styles.halo, tintStyle]} />
           <View style={[styles.disc, tintStyle]}>

@@ -16,6 +16,7 @@ import { SheetHeader } from './SheetHeader';
 
 const MAX_SHEET_WIDTH = 560;
 const TALL_SNAP_POINTS = ['90%'];
+const FULL_SNAP_POINTS = ['100%'];
 const CLOSED_INDEX = -1;
 const ANIMATION_CONFIG = { duration: 250 };
 
@@ -31,7 +32,7 @@ interface SheetProps extends SheetBaseProps {
 /** A modal bottom sheet that is open while it is mounted. `onClose` asks the parent to unmount it. */
 export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose, children }: SheetProps) {
   const { colors, themeName } = useTheme();
-  const { insets } = useWindowLayout();
+  const { insets, isShort } = useWindowLayout();
   const isTopSheet = useIsTopSheet();
   const sheetRef = useRef<BottomSheet>(null);
   const snapIndex = useSharedValue(CLOSED_INDEX);
@@ -48,6 +49,7 @@ export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose
 
   useAndroidBackButton(closeSheet);
 
+  const tallSnapPoints = isShort ? FULL_SNAP_POINTS : TALL_SNAP_POINTS;
   const surfaceStyle = {
     backgroundColor: colors.background,
     boxShadow: `0 0 0 1px ${colors.outline}, ${SHADOW.sheet}`,
@@ -79,7 +81,7 @@ export function Sheet({ title, subtitle, isTall, backdropOpacity = 0.45, onClose
                 accessibilityLabel={null}
                 animatedIndex={snapIndex}
                 animationConfigs={ANIMATION_CONFIG}
-                snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+                snapPoints={isTall ? tallSnapPoints : undefined}
                 enableDynamicSizing={!isTall}
                 enablePanDownToClose
                 // The library holds a draggable list at offset 0 while the sheet opens, which defeats `initialScrollIndex`.

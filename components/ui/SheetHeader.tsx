@@ -7,6 +7,7 @@ import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { SheetContext } from '@/context/SheetContext';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { useTheme } from '@/hooks/useTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -16,6 +17,7 @@ export function SheetHeader() {
   const { title, subtitle, onClose } = useRequiredContext(SheetContext);
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isShort } = useWindowLayout();
 
   return (
     <View style={styles.header}>
@@ -25,7 +27,7 @@ export function SheetHeader() {
           <AppText role="heading" variant="sheetTitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
           </AppText>
-          {subtitle !== undefined && (
+          {subtitle !== undefined && !isShort && (
             <AppText
               variant="secondary"
               color="textSecondary"

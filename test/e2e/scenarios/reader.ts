@@ -3,6 +3,7 @@ import { THEME_NAMES } from '@/lib/settings/settings';
 
 import type { Scenario, ScenarioContext } from './scenario';
 import { expectCurrentPage, getScrubber, goToPage, startDrag, tapPage } from '../steps/reader';
+import { getHit } from '../steps/search';
 import { expect } from '../support/fixtures';
 
 function getButton({ page, t }: ScenarioContext, labelKey: string) {
@@ -75,4 +76,29 @@ export const openBookWithoutThumbnails: Scenario = async (context) => {
   await expectCurrentPage(page, 1, t);
   await getButton(context, 'reader:pages').click();
   await inspectState('numbered-tiles');
+};
+
+export const rotateDevice: Scenario = async (context) => {
+  const { device, page, t, inspectState } = context;
+  await device.launchApp({ path: '/reader/coptic-calendar?page=37' });
+  await getButton(context, 'annotations:bookmark.add').click();
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width: height, height: width });
+  await expectCurrentPage(page, 37, t);
+  await inspectState('rotated');
+
+  await getButton(context, 'reader:contents').click();
+  await expect(page.getByRole('dialog').getByText('Koiak')).toBeInViewport();
+  await inspectSheet(context, 'rotated-contents');
+
+  await getButton(context, 'reader:bookmarks').click();
+  await expect(page.getByText(t('page', { page: 37 }), { exact: true })).toBeInViewport({ ratio: 1 });
+  await inspectSheet(context, 'rotated-bookmarks');
+
+  await getButton(context, 'reader:searchInBook').click();
+  await page.getByRole('searchbox').fill('Nilometer');
+  await expect(getHit(page, t, 88)).toBeInViewport();
+  await getButton(context, 'search:letters.toggle').click();
+  await expect(getButton(context, 'search:letters.delete')).toBeInViewport();
+  await inspectSheet(context, 'rotated-search');
 };
