@@ -16,6 +16,8 @@ const filePool = initializeSqlite().then((sqlite) =>
 async function openDatabase(name: DatabaseName): Promise<SqlConnection> {
   const { OpfsSAHPoolDb } = await filePool;
   const database = new OpfsSAHPoolDb(`/${name}.db`);
+  // Without shared memory, SQLite supports the write-ahead log only under an exclusive lock.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE');
 
   return proxy({
     runScript: async (sql: string) => void database.exec(sql),

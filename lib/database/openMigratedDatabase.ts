@@ -11,6 +11,8 @@ export async function openMigratedDatabase(
 ): Promise<Database> {
   const database = createDatabase(await platform.openDatabase(name));
   await database.runScript('PRAGMA journal_mode = WAL');
+  // A power loss may undo the index's last commits, which the indexer then repeats, so they need no flush each.
+  if (name === 'search') await database.runScript('PRAGMA synchronous = NORMAL');
   await migrateDatabase(database, MIGRATIONS[name]);
   return database;
 }
