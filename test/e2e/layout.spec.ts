@@ -20,7 +20,7 @@ for (const { language, fontScale } of VARIANTS) {
 
 const DEFECTS = [
   { problem: 'raw key', text: 'actions.retry', style: '' },
-  { problem: 'overflow', text: 'Wiederholen', style: 'margin-left: 380px' },
+  { problem: 'overflow', text: 'Wiederholen', style: 'width: 200px; margin-left: 380px' },
   { problem: 'broken word', text: 'Wiederholen', style: 'width: 40px; overflow-wrap: break-word' },
   { problem: 'clipped', text: 'Wiederholen', style: 'width: 40px; overflow: hidden' },
 ];
