@@ -7,7 +7,7 @@ import { useServices } from '@/hooks/useServices';
 import { listBooks } from '@/lib/catalog/catalogRepository';
 import { createSelection, type FacetSelection } from '@/lib/catalog/facets';
 import { createLibraryEntries, sortEntries, type LibraryEntry, type SortOrder } from '@/lib/catalog/libraryEntries';
-import { filterBooks } from '@/lib/catalog/libraryFilter';
+import { filterEntries } from '@/lib/catalog/libraryFilter';
 
 const NO_ENTRIES: LibraryEntry[] = [];
 
@@ -24,7 +24,7 @@ function useLibraryEntries(): LibraryEntry[] {
   return data;
 }
 
-/** The Library's search text, filters and sort order, and the books that result from them. */
+/** The Library's search text, filters and sort order, and the entries that match them. */
 export function useLibrary(initialSelection: FacetSelection) {
   const { language } = useLocale();
   const entries = useLibraryEntries();
@@ -35,8 +35,8 @@ export function useLibrary(initialSelection: FacetSelection) {
   const query = useDebouncedQuery(searchText);
   const filter = useMemo(() => ({ query, selection }), [query, selection]);
   const entriesBySortOrder = useMemo(() => sortEntries(entries, language), [entries, language]);
-  const books = useMemo(
-    () => filterBooks(entriesBySortOrder[sortOrder], filter),
+  const matches = useMemo(
+    () => filterEntries(entriesBySortOrder[sortOrder], filter),
     [entriesBySortOrder, sortOrder, filter],
   );
 
@@ -45,5 +45,5 @@ export function useLibrary(initialSelection: FacetSelection) {
     setSelection(createSelection());
   }
 
-  return { entries, books, filter, searchText, sortOrder, setSearchText, setSelection, setSortOrder, clearFilters };
+  return { entries, matches, filter, searchText, sortOrder, setSearchText, setSelection, setSortOrder, clearFilters };
 }

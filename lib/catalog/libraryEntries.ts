@@ -18,11 +18,24 @@ export interface LibraryEntry {
   optionIds: Record<Facet, string>;
 }
 
+/** Many books share an author or a category, so each distinct value is folded once. */
+function createOptionIdCache(facet: Facet): (book: Book) => string {
+  const optionIdsByValue = new Map<string, string>();
+  return (book) => {
+    const value = book[facet];
+    const optionId = optionIdsByValue.get(value) ?? getOptionId(facet, value);
+    optionIdsByValue.set(value, optionId);
+    return optionId;
+  };
+}
+
 export async function createLibraryEntries(books: Book[]): Promise<LibraryEntry[]> {
   const entries: LibraryEntry[] = [];
+  const getAuthorId = createOptionIdCache('author');
+  const getCategoryId = createOptionIdCache('category');
   await forEachInBatches(books, (book) => {
-    const author = getOptionId('author', book.author);
-    const optionIds = { category: getOptionId('category', book.category), language: book.language, author };
+    const author = getAuthorId(book);
+    const optionIds = { category: getCategoryId(book), language: book.language, author };
     const foldedText = `${foldText(book.title)} ${author}`;
     entries.push({ book, foldedText, sortText: createSortText(getSortTitle(book)), optionIds });
   });

@@ -2,7 +2,7 @@ import { createBook } from '@/test/factories/book';
 
 import { createSelection } from './facets';
 import { createLibraryEntries, type LibraryEntry } from './libraryEntries';
-import { countOptionMatches, filterBooks } from './libraryFilter';
+import { countOptionMatches, filterEntries } from './libraryFilter';
 
 const BOOKS = [
   createBook({ id: 'incarnation', title: 'On the Incarnation', author: 'St Athanasius', category: 'Patristics' }),
@@ -24,7 +24,7 @@ beforeAll(async () => {
   entries = await createLibraryEntries(BOOKS);
 });
 
-const listMatchingIds = (filter) => filterBooks(entries, filter).map(({ id }) => id);
+const listMatchingIds = (filter) => filterEntries(entries, filter).map(({ book }) => book.id);
 const createFilter = (query: string, selection = {}) => ({ query, selection: { ...createSelection(), ...selection } });
 
 it.each([

@@ -1,6 +1,5 @@
 import { foldText } from '@/lib/search/foldText';
 
-import type { Book } from './book';
 import { FACETS, type Facet, type FacetSelection } from './facets';
 import type { LibraryEntry } from './libraryEntries';
 
@@ -15,19 +14,17 @@ export function createQueryMatcher(query: string): (foldedText: string) => boole
   return (foldedText) => words.every((word) => foldedText.includes(word));
 }
 
-function filterEntries(entries: LibraryEntry[], { query, selection }: LibraryFilter): LibraryEntry[] {
+/** Returns the entries that match the filter, in their order. An empty filter costs no pass over them. */
+export function filterEntries(entries: LibraryEntry[], { query, selection }: LibraryFilter): LibraryEntry[] {
+  let matches = entries;
+  for (const facet of FACETS) {
+    const selectedIds = selection[facet];
+    if (selectedIds.length > 0) matches = matches.filter(({ optionIds }) => selectedIds.includes(optionIds[facet]));
+  }
+  if (query === '') return matches;
+
   const matchesQuery = createQueryMatcher(query);
-  const activeFacets = FACETS.filter((facet) => selection[facet].length > 0);
-
-  return entries.filter(
-    ({ foldedText, optionIds }) =>
-      activeFacets.every((facet) => selection[facet].includes(optionIds[facet])) && matchesQuery(foldedText),
-  );
-}
-
-/** Returns the books that match `filter`, in the order of `entries`. */
-export function filterBooks(entries: LibraryEntry[], filter: LibraryFilter): Book[] {
-  return filterEntries(entries, filter).map(({ book }) => book);
+  return matches.filter(({ foldedText }) => matchesQuery(foldedText));
 }
 
 /** Counts, by option id, the books that each option of `facet` matches under the rest of the filter. */

@@ -37,7 +37,7 @@ export function ActiveFilters({ library }: { library: Library }) {
   return (
     <View style={styles.row}>
       {!isStacked && chips}
-      {library.books.length > 0 && (
+      {library.matches.length > 0 && (
         <Button variant="text" size="small" label={t('library.clearFilters')} onPress={library.clearFilters} />
       )}
     </View>

@@ -27,7 +27,7 @@ export function FacetOptionList({ facet, library, onDone }: FacetOptionListProps
   const { isStacked } = useWindowLayout();
   const [authorQuery, setAuthorQuery] = useState('');
   const { selection } = library.filter;
-  const matchCount = library.books.length;
+  const matchCount = library.matches.length;
 
   // The id of an author option is the folded name.
   const matchesQuery = createQueryMatcher(authorQuery);

@@ -10,8 +10,8 @@ import { SPACING } from '@/constants/layout';
 import { useGridLayout } from '@/hooks/catalog/useGridLayout';
 import { useLibrary } from '@/hooks/catalog/useLibrary';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import type { Book } from '@/lib/catalog/book';
 import type { FacetSelection } from '@/lib/catalog/facets';
+import type { LibraryEntry } from '@/lib/catalog/libraryEntries';
 
 import { BookTile } from '../BookTile';
 import { CatalogPlaceholder } from '../CatalogPlaceholder';
@@ -27,7 +27,7 @@ export function LibraryGrid({ initialSelection }: { initialSelection: FacetSelec
   const { gutter } = useWindowLayout();
   const { columnCount, tileWidth, gap } = useGridLayout();
   const library = useLibrary(initialSelection);
-  const listRef = useRef<FlatList<Book>>(null);
+  const listRef = useRef<FlatList<LibraryEntry>>(null);
   useScrollToTop(listRef);
 
   if (library.entries.length === 0) return <CatalogPlaceholder />;
@@ -36,7 +36,8 @@ export function LibraryGrid({ initialSelection }: { initialSelection: FacetSelec
       // A FlatList cannot change its number of columns while it is mounted.
       key={columnCount}
       ref={listRef}
-      data={library.books}
+      data={library.matches}
+      keyExtractor={({ book }) => book.id}
       numColumns={columnCount}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
@@ -52,9 +53,9 @@ export function LibraryGrid({ initialSelection }: { initialSelection: FacetSelec
           <Button variant="outline" label={t('library.clearFilters')} onPress={library.clearFilters} />
         </EmptyState>
       }
-      renderItem={({ item }) => (
+      renderItem={({ item: { book } }) => (
         <View style={styles.cell}>
-          <BookTile key={item.id} book={item} width={tileWidth} isHorizontal={columnCount === 1} />
+          <BookTile key={book.id} book={book} width={tileWidth} isHorizontal={columnCount === 1} />
         </View>
       )}
     />

@@ -39,10 +39,10 @@ export function LibraryToolbar({ library }: { library: Library }) {
           </View>
         </View>
         <ActiveFilters library={library} />
-        {library.books.length > 0 && (
+        {library.matches.length > 0 && (
           <View style={[styles.row, styles.summary]}>
             <AppText variant="secondary" color="textSecondary" accessibilityLiveRegion="polite">
-              {t('common:bookCount', { count: library.books.length })}
+              {t('common:bookCount', { count: library.matches.length })}
             </AppText>
             <SortButton value={library.sortOrder} onChange={library.setSortOrder} />
           </View>
